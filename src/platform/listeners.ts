@@ -1,0 +1,42 @@
+export type Unsubscribe = () => void;
+
+export interface Emitter<Value> {
+  subscribe(listener: (value: Value) => void): Unsubscribe;
+  emit(value: Value): void;
+}
+
+export function createEmitter<Value>(): Emitter<Value> {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    emit(value) {
+      for (const listener of [...listeners]) listener(value);
+    },
+  };
+}
+
+export interface ObservableValue<Value> {
+  getValue(): Value;
+  /** Notifies the listeners only when `value` differs from the current one. */
+  setValue(value: Value): void;
+  subscribe(listener: (value: Value) => void): Unsubscribe;
+}
+
+export function createObservableValue<Value>(initialValue: Value): ObservableValue<Value> {
+  const emitter = createEmitter<Value>();
+  let currentValue = initialValue;
+  return {
+    getValue: () => currentValue,
+    setValue(value) {
+      if (value === currentValue) return;
+      currentValue = value;
+      emitter.emit(value);
+    },
+    subscribe: emitter.subscribe,
+  };
+}
