@@ -50,3 +50,5 @@ export interface Files {
   /** Opens the share sheet. Dismissing it is not an error. */
   shareText(text: string): Promise<void>;
 }
+
+export const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';

@@ -40,3 +40,28 @@ export function createObservableValue<Value>(initialValue: Value): ObservableVal
     subscribe: emitter.subscribe,
   };
 }
+
+export interface Signal {
+  subscribe(listener: () => void): Unsubscribe;
+  emit(): void;
+}
+
+/** A signal emitted while there is no listener is delivered, once, to the next subscriber. */
+export function createBufferedSignal(): Signal {
+  const emitter = createEmitter<void>();
+  let isPending = false;
+  return {
+    subscribe(listener) {
+      const unsubscribe = emitter.subscribe(() => {
+        isPending = false;
+        listener();
+      });
+      if (isPending) emitter.emit();
+      return unsubscribe;
+    },
+    emit() {
+      isPending = true;
+      emitter.emit();
+    },
+  };
+}

@@ -10,3 +10,10 @@ export interface DeviceLocale {
 export interface Locale {
   getDeviceLocale(): DeviceLocale;
 }
+
+const MONTH_FIRST_REGIONS = ['US', 'AS', 'FM', 'GU', 'MH', 'MP', 'PH', 'PR', 'PW', 'UM', 'VI'];
+
+/** `regionCode` is an ISO 3166-1 alpha-2 code. An unknown region is day first. */
+export function getDateOrder(regionCode: string | null): DeviceLocale['dateOrder'] {
+  return regionCode !== null && MONTH_FIRST_REGIONS.includes(regionCode) ? 'MDY' : 'DMY';
+}
