@@ -1,0 +1,4 @@
+export { isPriceTagMissing } from './round';
+export { ShelfIndex } from './shelf-index';
+export { COUNTER_FILTERS, countPieces, getDateRange, searchTerms } from './term-list';
+export type * from './types';
