@@ -9,3 +9,7 @@ export * from './tag-colors';
 export * from './term-operations';
 export * from './term-status';
 export * from './term-types';
+export type { DateParseContext } from './parsers/partial-dates';
+export * from './parsers/printed-date';
+export * from './parsers/scan';
+export * from './parsers/typed-date';
