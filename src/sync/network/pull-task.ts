@@ -1,0 +1,177 @@
+import type { Clock } from '../../api/clock';
+import { ApiError, NetworkError } from '../../api/errors';
+import { getResponseData } from '../../api/get-response-data';
+import type { ApiClient, SyncPage, User } from '../../api/types';
+import type { LoadedCache } from '../cache/cache-storage';
+import { TABLE_NAMES } from '../cache/changed-ids';
+import { Replica } from '../cache/replica';
+import type { OperationQueue } from '../queue/operation-queue';
+import { getHead, resolveIds } from '../queue/queue-state';
+import type { LoadProgress, Operation } from '../types';
+import { acknowledgeOperation } from './acknowledge-operation';
+import type { LoopTask } from './task-loop';
+
+const PRUNE_INTERVAL_MS = 3_600_000;
+
+/** A download of a whole store. It fills a new replica while the current one stays on screen. */
+interface Load {
+  /** Undefined lets the server choose the user's store. */
+  storeId: string | undefined;
+  replica: Replica | null;
+  progress: LoadProgress;
+}
+
+interface PullTaskOptions {
+  api: ApiClient;
+  clock: Clock;
+  queue: OperationQueue;
+  user: User;
+  cache: LoadedCache | null;
+  onChange(): void;
+  /** The user may no longer see the current store. */
+  onStoreLost(): void;
+}
+
+function createLoad(storeId: string | undefined): Load {
+  return { storeId, replica: null, progress: { loadedRowCount: 0, totalRowCount: 0 } };
+}
+
+/** Fetches `/sync` one page at a time, and owns the replica. */
+export class PullTask implements LoopTask {
+  replica: Replica | null;
+  user: User;
+  lastSyncedAt: string | null;
+  clockOffsetMs: number;
+  private readonly options: PullTaskOptions;
+  private load: Load | null;
+  private isSyncRequested = true;
+  private lastPruneTime = 0;
+
+  constructor(options: PullTaskOptions) {
+    this.options = options;
+    this.user = options.user;
+    this.replica = options.cache?.replica ?? null;
+    this.lastSyncedAt = options.cache?.info.lastSyncedAt ?? null;
+    this.clockOffsetMs = options.cache?.info.clockOffsetMs ?? 0;
+    this.load = this.replica ? null : createLoad(undefined);
+  }
+
+  get loadProgress(): LoadProgress | null {
+    return this.load?.progress ?? null;
+  }
+
+  getNow(): Date {
+    return new Date(this.options.clock.getTime() + this.clockOffsetMs);
+  }
+
+  requestSync(): void {
+    this.isSyncRequested = true;
+  }
+
+  /** Makes `storeId` the store to sync. Passing the current store cancels a switch. */
+  selectStore(storeId: string): void {
+    this.load = storeId === this.replica?.header.storeId ? null : createLoad(storeId);
+    this.isSyncRequested = true;
+  }
+
+  isPending(): boolean {
+    return this.isSyncRequested || this.load !== null;
+  }
+
+  async runStep(): Promise<void> {
+    const { load } = this;
+    const header = (load ? load.replica : this.replica)?.header;
+    const storeId = header?.storeId ?? load?.storeId;
+    const head = getHead(this.options.queue.state)?.operation;
+
+    // A request that arrives during the fetch sets the flag again and causes one more sync.
+    this.isSyncRequested = false;
+    try {
+      const page = await this.fetchPage(storeId, header?.cursor, head?.clientOpId);
+      // `selectStore` may have made the page obsolete.
+      if (load === this.load) await this.applyPage(page, head);
+    } catch (error) {
+      this.isSyncRequested = true;
+      if (load === this.load) this.recover(error, storeId);
+    }
+    this.options.onChange();
+  }
+
+  private async fetchPage(storeId?: string, since?: string, pendingOpId?: string) {
+    const params = { query: { storeId, since, pendingOpId } };
+    const page = await getResponseData(this.options.api.GET('/sync', { params }));
+    if (typeof page?.cursor !== 'string') throw new NetworkError('The page has no "cursor".');
+    return page;
+  }
+
+  /** Starts the load that answers `error`, or throws it. */
+  private recover(error: unknown, storeId: string | undefined): void {
+    if (!(error instanceof ApiError)) throw error;
+
+    const isCurrentStore = !this.replica || storeId === this.replica.header.storeId;
+    if (error.code === 'cursor_invalid') {
+      this.load = createLoad(storeId);
+    } else if (error.code === 'not_found' && storeId !== undefined && isCurrentStore) {
+      this.load = createLoad(undefined);
+      this.replica = null;
+      this.options.onStoreLost();
+    } else {
+      throw error;
+    }
+  }
+
+  private async applyPage(page: SyncPage, head: Operation | undefined): Promise<void> {
+    const { queue, clock } = this.options;
+    this.clockOffsetMs = Date.parse(page.serverTime) - clock.getTime();
+    if (JSON.stringify(page.currentUser) !== JSON.stringify(this.user))
+      this.user = page.currentUser;
+
+    if (this.load) this.advanceLoad(this.load, page);
+    else this.replica?.applyPage(page);
+    if (this.load) return;
+
+    if (page.hasMore) this.isSyncRequested = true;
+    else this.finishSync(page);
+
+    // The rows and the acknowledgement reach the screen together, so nothing is counted twice.
+    const writes: Promise<void>[] = [];
+    if (head && page.pendingOpResultId !== null) {
+      writes.push(acknowledgeOperation(queue, this.replica, head, page.pendingOpResultId));
+    }
+    const merges = page.deleted.terms.filter(({ mergedIntoId }) => mergedIntoId !== null);
+    for (const { id, mergedIntoId } of merges) queue.replacements.add(id, mergedIntoId as string);
+    if (merges.length > 0) {
+      writes.push(queue.update((state) => resolveIds(state, queue.replacements)));
+    }
+    await Promise.all(writes);
+  }
+
+  private advanceLoad(load: Load, page: SyncPage): void {
+    const { chain, storeId, cursor } = page;
+    load.replica ??= new Replica({ chain, storeId, cursor });
+    load.replica.applyPage(page);
+
+    const loadedRowCount = TABLE_NAMES.reduce(
+      (rowCount, name) => rowCount + page[name].length,
+      load.progress.loadedRowCount,
+    );
+    load.progress = { loadedRowCount, totalRowCount: loadedRowCount + page.remainingRowCount };
+    if (page.hasMore) return;
+
+    // A database restore may have undone a merge, and then the old id is valid again.
+    const { tables } = load.replica;
+    this.options.queue.replacements.forgetExisting(
+      (id) => (tables.terms.get(id) ?? tables.cards.get(id) ?? tables.tags.get(id)) !== undefined,
+    );
+    this.replica = load.replica;
+    this.load = null;
+  }
+
+  private finishSync(page: SyncPage): void {
+    this.lastSyncedAt = page.serverTime;
+    const now = new Date(page.serverTime);
+    if (now.getTime() - this.lastPruneTime < PRUNE_INTERVAL_MS) return;
+    this.lastPruneTime = now.getTime();
+    this.replica?.pruneClosedTerms(now);
+  }
+}
