@@ -78,6 +78,14 @@ module.exports = defineConfig(
       ],
     },
   },
+  {
+    files: ['src/navigation/routes.ts'],
+    // React Navigation takes its root parameter list through declaration merging.
+    rules: {
+      '@typescript-eslint/no-namespace': 'off',
+      '@typescript-eslint/no-empty-object-type': 'off',
+    },
+  },
   restrictImports(['src/**'], [DEV_IMPORTS, NATIVE_IMPORTS]),
   restrictImports(
     ['src/{components,context,i18n,platform,theme}/**'],

@@ -1,0 +1,17 @@
+import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
+import type { ReactElement } from 'react';
+import { useColors, type ColorName } from '../theme';
+
+export type IconName = IoniconsIconName;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Decorative: the control or text beside it carries the label. */
+export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactElement {
+  const colors = useColors();
+  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+}

@@ -1,0 +1,26 @@
+export const auth = {
+  tagline: 'Every date on every shelf, one round a day.',
+  email: 'Email',
+  password: 'Password',
+  signIn: 'Sign in',
+  sessionExpired: 'You were signed out. Sign in again to send any changes left on this phone.',
+  staffHint: 'No account, or forgot your password? Ask your chain admin.',
+  ownerPrompt: 'Own a store or a chain?',
+  createChain: 'Create chain',
+  createChainIntro: 'Free for one store and five people. You can add your staff next.',
+  chainGroup: 'Your business',
+  chainName: 'Chain name',
+  storeName: 'First store',
+  timeZoneHint: 'The store’s day starts at midnight in this zone.',
+  ownerGroup: 'Your account',
+  displayName: 'Your name',
+  passwordHint: 'At least {{min}} characters.',
+  signOut: {
+    action: 'Sign out',
+    unsentTitle: 'Some changes haven’t been sent',
+    unsentMessage:
+      'They are only on this phone. Stay signed in until it’s back online, or they will be lost.',
+    stay: 'Stay signed in',
+    discard: 'Discard and sign out',
+  },
+};
