@@ -39,7 +39,7 @@ export type DownloadResult = { ok: true; file: LocalFile } | ({ ok: false } & Tr
 
 /** A transfer rejects on a network failure, a timeout or an abort, never on an HTTP status. */
 export interface Files {
-  /** Saves the response to a GET request in the cache directory. */
+  /** GETs an .xlsx workbook and saves it in the cache directory. */
   downloadFile(request: DownloadRequest): Promise<DownloadResult>;
   /** POSTs `file` as the multipart part `file`. */
   uploadFile(request: UploadRequest): Promise<TransferResponse>;

@@ -6,7 +6,7 @@
 export type PermissionStatus = 'granted' | 'requestable' | 'blocked' | 'unavailable';
 
 export interface Permission {
-  /** Android reports `requestable` for a blocked permission until `request` is called. */
+  /** After a restart, Android reports a blocked permission as `requestable` until a `request`. */
   getStatus(): Promise<PermissionStatus>;
   /** Resolves to `requestable` when the user declined and Android may prompt again. */
   request(): Promise<PermissionStatus>;

@@ -1,0 +1,11 @@
+// In a web bundle, Metro resolves an asset import to its URL.
+
+declare module '*.ttf' {
+  const url: string;
+  export default url;
+}
+
+declare module '*.wasm' {
+  const url: string;
+  export default url;
+}
