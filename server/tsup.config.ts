@@ -1,7 +1,7 @@
 import { defineConfig } from 'tsup';
 
 export default defineConfig({
-  entry: ['src/main.ts'],
+  entry: { main: 'src/main.ts', 'reader-process': 'src/services/catalog-file/reader-process.ts' },
   format: 'esm',
   target: 'node20',
   sourcemap: true,

@@ -1,0 +1,152 @@
+import type { WebSocket } from '@fastify/websocket';
+import type { FastifyBaseLogger } from 'fastify';
+import { z } from 'zod';
+import { ProblemError } from '../problem-error';
+import type { User } from '../schemas/entities';
+import { idSchema } from '../schemas/fields';
+import { requireStore } from '../services/access';
+import {
+  listUsersChangedSince,
+  listUsersById,
+  requireActiveUser,
+  type Authentication,
+} from '../services/auth/authenticate';
+import type { ServiceContext } from '../services/context';
+import type { ChangeEvent } from '../services/versions';
+import { startChangeListener, type ChangeListener } from './change-listener';
+import { Groups } from './groups';
+import { HubConnection } from './hub-connection';
+
+const LIVENESS_CHECK_INTERVAL_MS = 1000;
+const STORE_GROUP_PREFIX = 'store:';
+
+const groupArgumentsSchema = z.tuple([
+  z
+    .string()
+    .startsWith(STORE_GROUP_PREFIX)
+    .transform((group) => group.slice(STORE_GROUP_PREFIX.length))
+    .pipe(idSchema),
+]);
+
+function hasSameAccess(before: User, after: User): boolean {
+  return after.active && before.role === after.role && before.storeId === after.storeId;
+}
+
+/** Signals this process's sockets when a version counter changes in any process. */
+export class Hub {
+  private readonly connections = new Set<HubConnection>();
+  private readonly chainGroups = new Groups<HubConnection>();
+  private readonly storeGroups = new Groups<HubConnection>();
+  private listener?: ChangeListener;
+  private livenessTimer?: NodeJS.Timeout;
+
+  constructor(
+    private readonly context: ServiceContext,
+    private readonly logger: FastifyBaseLogger,
+  ) {}
+
+  accept(socket: WebSocket, authentication: Authentication): void {
+    const connection = new HubConnection(socket, authentication, this.context.clock);
+    this.connections.add(connection);
+    this.chainGroups.add(authentication.user.chainId, connection);
+    socket.on('close', () => {
+      this.connections.delete(connection);
+      this.chainGroups.removeFromAll(connection);
+      this.storeGroups.removeFromAll(connection);
+    });
+
+    this.listener ??= this.startListening();
+    connection.receiveFrames(this.listener.ready, (target, args) =>
+      this.invoke(connection, target, args),
+    );
+  }
+
+  async stop(): Promise<void> {
+    clearInterval(this.livenessTimer);
+    for (const connection of this.connections) connection.close('The server is shutting down');
+    await this.listener?.stop();
+  }
+
+  private startListening(): ChangeListener {
+    this.livenessTimer = setInterval(() => {
+      for (const connection of this.connections) connection.checkLiveness();
+    }, LIVENESS_CHECK_INTERVAL_MS);
+
+    return startChangeListener({
+      connection: this.context.db.$client.options,
+      logger: this.logger,
+      onChange: (event) => this.signalChange(event),
+      onGap: () => this.signalGap(),
+    });
+  }
+
+  private async invoke(
+    connection: HubConnection,
+    target: string,
+    args: unknown[],
+  ): Promise<string | undefined> {
+    if (target !== 'JoinGroup' && target !== 'LeaveGroup') return 'not_found';
+    const [storeId] = groupArgumentsSchema.safeParse(args).data ?? [];
+    if (!storeId) return 'validation_failed';
+
+    try {
+      if (target === 'JoinGroup') await this.joinStore(connection, storeId);
+      else this.storeGroups.remove(storeId, connection);
+      return undefined;
+    } catch (err) {
+      if (err instanceof ProblemError) return err.code;
+      this.logger.error({ err }, 'JoinGroup failed');
+      return 'service_unavailable';
+    }
+  }
+
+  private async joinStore(connection: HubConnection, storeId: string): Promise<void> {
+    const { db } = this.context;
+    const user = await requireActiveUser(db, connection.authentication.user.id);
+    await requireStore(db, user, storeId);
+    // The socket may have closed during the queries.
+    if (this.connections.has(connection)) this.storeGroups.add(storeId, connection);
+  }
+
+  private signalChange({ type, id, version }: ChangeEvent): void {
+    if (type === 'store') return this.signalStore(id);
+
+    const members = [...this.chainGroups.getMembers(id)];
+    if (members.length === 0) return;
+    for (const connection of members) connection.sendEvent('chainChanged', []);
+    void this.closeChangedUsers(members, listUsersChangedSince(this.context.db, id, version));
+  }
+
+  private signalStore(storeId: string): void {
+    for (const connection of this.storeGroups.getMembers(storeId)) {
+      connection.sendEvent('termChanged', [{ storeId }]);
+    }
+  }
+
+  private signalGap(): void {
+    const connections = [...this.connections];
+    for (const connection of connections) connection.sendEvent('chainChanged', []);
+    for (const storeId of this.storeGroups.getNames()) this.signalStore(storeId);
+    const userIds = connections.map(({ authentication }) => authentication.user.id);
+    void this.closeChangedUsers(connections, listUsersById(this.context.db, userIds));
+  }
+
+  /** Closes the sockets of the users who were deactivated, moved or given another role. */
+  private async closeChangedUsers(
+    connections: HubConnection[],
+    currentUsers: Promise<User[]>,
+  ): Promise<void> {
+    try {
+      const usersById = new Map((await currentUsers).map((user) => [user.id, user]));
+      for (const connection of connections) {
+        const before = connection.authentication.user;
+        const after = usersById.get(before.id);
+        if (after && !hasSameAccess(before, after))
+          connection.close("The user's access has changed");
+      }
+    } catch (err) {
+      this.logger.error({ err }, 'Rechecking the connected users failed');
+      for (const connection of connections) connection.close('The database is unavailable');
+    }
+  }
+}

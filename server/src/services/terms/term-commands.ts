@@ -1,0 +1,50 @@
+import type { CreateTermOperation, TermChange } from '@shelfround/domain';
+import type { Term, User } from '../../schemas/entities';
+import type { ServiceContext } from '../context';
+import { requireSurvivingTerm } from './find-term';
+import { writeTerm, type TermWriteResult } from './write-term';
+
+export type NewTerm = Omit<CreateTermOperation, 'action' | 'occurredAt'> & { occurredAt?: string };
+
+export type TermChangeRequest = TermChange & {
+  clientOpId: string;
+  baseQuantity?: number;
+  occurredAt?: string;
+};
+
+/** A phone's clock may run ahead, so `occurredAt` is capped at the server's time. */
+function capOccurredAt(occurredAt: string | undefined, now: Date): string {
+  const requested = occurredAt === undefined ? now : new Date(occurredAt);
+  return (requested < now ? requested : now).toISOString();
+}
+
+export function createTerm(
+  { db, clock }: ServiceContext,
+  user: User,
+  input: NewTerm,
+): Promise<TermWriteResult> {
+  const now = clock();
+  const occurredAt = capOccurredAt(input.occurredAt, now);
+  const operation: CreateTermOperation = { ...input, action: 'create', occurredAt };
+  return writeTerm(db, {
+    user,
+    operation,
+    storeId: input.storeId,
+    itemId: input.itemId,
+    targetId: null,
+    now,
+  });
+}
+
+export async function changeTerm(
+  { db, clock }: ServiceContext,
+  user: User,
+  termId: string,
+  input: TermChangeRequest,
+): Promise<Term> {
+  const now = clock();
+  const operation = { ...input, occurredAt: capOccurredAt(input.occurredAt, now) };
+  const { id, storeId, itemId } = await requireSurvivingTerm(db, user.chainId, termId);
+  const { term } = await writeTerm(db, { user, operation, storeId, itemId, targetId: id, now });
+  return term;
+}

@@ -1,0 +1,3 @@
+export * from './api-client';
+export * from './fixtures';
+export * from './test-app';
