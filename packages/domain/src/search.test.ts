@@ -1,0 +1,23 @@
+import { getSearchTokens, matchesSearchTokens, normalizeSearchText } from '.';
+
+function matchesQuery(title, query) {
+  return matchesSearchTokens(normalizeSearchText(title), getSearchTokens(query));
+}
+
+it.each([
+  ['молоко', 'Молоко'],
+  ['creme', 'Crème'],
+  ['milk whole', 'Whole milk'],
+  ['мед', 'Мёд'],
+  ['weissbrot', 'Weißbrot'],
+  ['maslo', 'Masło'],
+  ['ΚΑΦΕΣ', 'καφές'],
+  ['牛乳', 'おいしい牛乳'],
+  ['baker’s', "Baker's dozen"],
+])('finds "%s" in "%s"', (query, title) => {
+  expect(matchesQuery(title, query)).toBe(true);
+});
+
+it('requires every word', () => {
+  expect(matchesQuery('Whole milk', 'milk oat')).toBe(false);
+});
