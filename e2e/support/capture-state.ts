@@ -1,0 +1,58 @@
+import { expect, type Page } from '@playwright/test';
+import { findAccessibilityProblems } from './accessibility';
+
+const OUTPUT_DIRECTORY = 'screenshots';
+const SMALL_VIEWPORT = { width: 360, height: 640 };
+const REGULAR_VIEWPORT = { width: 390, height: 844 };
+const LARGE_FONT_SCALE = 1.5;
+
+/** Waits for pending images, and for the frames in which lists measure their rows. */
+async function waitForLayout(page: Page): Promise<void> {
+  await page.evaluate(async () => {
+    for (let frame = 0; frame < 6; frame += 1) await new Promise(requestAnimationFrame);
+    await Promise.allSettled([...document.images].map((image) => image.decode()));
+  });
+}
+
+/** Imitates the system's font scale, which react-native-web lacks. A scale of 1 restores the page. */
+async function setFontScale(page: Page, fontScale: number): Promise<void> {
+  await page.evaluate((scale) => {
+    for (const element of document.querySelectorAll<HTMLElement>('div[dir], h1[dir], input')) {
+      if (element.closest('[aria-hidden=true]')) continue;
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      element.dataset.unscaledStyle ??= element.style.cssText;
+      element.style.cssText = element.dataset.unscaledStyle;
+      if (scale === 1) {
+        delete element.dataset.unscaledStyle;
+        continue;
+      }
+      element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
+      element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
+    }
+  }, fontScale);
+}
+
+async function saveScreenshot(page: Page, variant: string, name: string): Promise<void> {
+  await waitForLayout(page);
+  await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${variant}/${name}.png` });
+}
+
+/**
+ * Saves the page as `screenshots/<variant>/<name>.png` at two sizes in both themes and with large
+ * text, and checks its touch targets and labels.
+ */
+export async function captureState(page: Page, name: string): Promise<void> {
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    for (const viewport of [REGULAR_VIEWPORT, SMALL_VIEWPORT]) {
+      await page.setViewportSize(viewport);
+      await saveScreenshot(page, `${colorScheme}-${viewport.width}`, name);
+    }
+  }
+  expect.soft(await findAccessibilityProblems(page), name).toEqual([]);
+
+  await setFontScale(page, LARGE_FONT_SCALE);
+  await saveScreenshot(page, 'large-text', name);
+  await setFontScale(page, 1);
+  await page.setViewportSize(REGULAR_VIEWPORT);
+}
