@@ -126,9 +126,8 @@ export function createAppClient(dependencies: AppClientDependencies): AppClient 
     },
 
     async changePassword(currentPassword, newPassword) {
-      const { tokens } = requireSession();
       const body = { clientOpId: createId(), currentPassword, newPassword };
-      await tokens.replaceSession(await getResponseData(api.POST('/auth/password', { body })));
+      await getResponseData(api.POST('/auth/password', { body }));
     },
 
     async signOut() {

@@ -52,11 +52,6 @@ export class SessionTokens implements TokenSource {
     return this.currentRefresh;
   }
 
-  async replaceSession(session: Session): Promise<void> {
-    this.issueTime = this.options.clock.getTime();
-    await this.save(session);
-  }
-
   /** The stored user decides which cache an offline start may show. */
   updateUser(user: User): void {
     if (JSON.stringify(user) !== JSON.stringify(this.session.user)) {
@@ -81,7 +76,8 @@ export class SessionTokens implements TokenSource {
       if (typeof session?.refreshToken !== 'string') {
         throw new NetworkError('The refresh response has no "refreshToken".');
       }
-      await this.replaceSession(session);
+      this.issueTime = this.options.clock.getTime();
+      await this.save(session);
       return session.accessToken;
     } catch (error) {
       if (!isRefusal(error)) throw error;
