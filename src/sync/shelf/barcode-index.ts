@@ -1,6 +1,7 @@
 import { getBarcodeKey, getInStoreCode, VARIABLE_MEASURE_PREFIX_LENGTHS } from '@shelfround/domain';
 import type { Card } from '../../api/types';
 import { CardIndex } from './card-index';
+import { CardMultimap } from './card-multimap';
 
 const MIN_PREFIX_LENGTH = Math.min(...VARIABLE_MEASURE_PREFIX_LENGTHS);
 
@@ -16,14 +17,13 @@ function getCommonPrefixLength(left: string, right: string): number {
 }
 
 export class BarcodeIndex extends CardIndex {
-  private readonly keysByCardId = new Map<string, string>();
   /** A key has two cards while a queued card repeats the barcode of a colleague's card. */
-  private readonly cardsByKey = new Map<string, Card[]>();
+  private readonly cardsByKey = new CardMultimap();
   private readonly inStoreEntriesByCardId = new Map<string, InStoreEntry>();
 
   findExactCard(barcode: string): Card | undefined {
     this.indexRemainingCards();
-    return this.cardsByKey.get(getBarcodeKey(barcode))?.[0];
+    return this.cardsByKey.getCards(getBarcodeKey(barcode))[0];
   }
 
   /** Among cards that are sold by weight, the one with the longest matching prefix wins. */
@@ -52,27 +52,14 @@ export class BarcodeIndex extends CardIndex {
 
   protected indexCards(cardIds: ReadonlySet<string>): void {
     for (const cardId of cardIds) {
-      this.removeCard(cardId);
+      this.cardsByKey.removeCard(cardId);
+      this.inStoreEntriesByCardId.delete(cardId);
+
       const card = this.cards.get(cardId);
-      if (card?.barcode) this.addCard(card, card.barcode);
+      if (!card?.barcode) continue;
+      this.cardsByKey.addCard(getBarcodeKey(card.barcode), card);
+      const code = getInStoreCode(card.barcode);
+      if (code !== null) this.inStoreEntriesByCardId.set(cardId, { card, code });
     }
-  }
-
-  private addCard(card: Card, barcode: string): void {
-    const key = getBarcodeKey(barcode);
-    this.keysByCardId.set(card.id, key);
-    this.cardsByKey.set(key, [...(this.cardsByKey.get(key) ?? []), card]);
-
-    const code = getInStoreCode(barcode);
-    if (code !== null) this.inStoreEntriesByCardId.set(card.id, { card, code });
-  }
-
-  private removeCard(cardId: string): void {
-    const key = this.keysByCardId.get(cardId);
-    if (key === undefined) return;
-
-    this.keysByCardId.delete(cardId);
-    this.inStoreEntriesByCardId.delete(cardId);
-    this.cardsByKey.set(key, this.cardsByKey.get(key)?.filter(({ id }) => id !== cardId) ?? []);
   }
 }

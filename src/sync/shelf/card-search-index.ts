@@ -1,8 +1,9 @@
 import { getSearchTokens } from '@shelfround/domain';
 import type { Card } from '../../api/types';
 import { CardIndex } from './card-index';
+import { CardMultimap } from './card-multimap';
 import { filterBySearchTokens, getSearchText } from './search-text';
-import { compareText, insertSorted } from './sorted-arrays';
+import { compareText, insertSorted, removeSorted } from './sorted-arrays';
 
 interface Entry {
   card: Card;
@@ -15,32 +16,38 @@ function compareEntries(left: Entry, right: Entry): number {
 
 export class CardSearchIndex extends CardIndex {
   private sortedEntries: readonly Entry[] = [];
-  private readonly indexedIds = new Set<string>();
+  private readonly entriesByCardId = new Map<string, Entry>();
+  private readonly cardsByPlu = new CardMultimap();
 
   searchCards(query: string): Card[] {
     this.indexRemainingCards();
-    const code = query.trim();
-    const exactMatches: Card[] = [];
-    const otherMatches: Card[] = [];
-    for (const { card } of filterBySearchTokens(this.sortedEntries, getSearchTokens(query))) {
-      (card.plu === code || card.barcode === code ? exactMatches : otherMatches).push(card);
-    }
-    return exactMatches.concat(otherMatches);
+    const plu = query.trim();
+    const cards = filterBySearchTokens(this.sortedEntries, getSearchTokens(query)).map(
+      ({ card }) => card,
+    );
+    const exactMatches = this.cardsByPlu.getCards(plu);
+    if (exactMatches.length === 0) return cards;
+    return exactMatches.concat(cards.filter((card) => card.plu !== plu));
   }
 
   protected indexCards(cardIds: ReadonlySet<string>): void {
+    const staleEntries: Entry[] = [];
     const addedEntries: Entry[] = [];
-    let hasStaleEntries = false;
     for (const cardId of cardIds) {
-      if (this.indexedIds.has(cardId)) hasStaleEntries = true;
-      this.indexedIds.add(cardId);
+      const staleEntry = this.entriesByCardId.get(cardId);
+      if (staleEntry) staleEntries.push(staleEntry);
+      this.entriesByCardId.delete(cardId);
+      this.cardsByPlu.removeCard(cardId);
+
       const card = this.cards.get(cardId);
-      if (card) addedEntries.push({ card, searchText: getSearchText(card) });
+      if (!card) continue;
+      const entry = { card, searchText: getSearchText(card) };
+      addedEntries.push(entry);
+      this.entriesByCardId.set(cardId, entry);
+      if (card.plu) this.cardsByPlu.addCard(card.plu, card);
     }
 
-    const keptEntries = hasStaleEntries
-      ? this.sortedEntries.filter(({ card }) => !cardIds.has(card.id))
-      : this.sortedEntries;
+    const keptEntries = removeSorted(this.sortedEntries, staleEntries, compareEntries);
     this.sortedEntries = insertSorted(keptEntries, addedEntries, compareEntries);
   }
 }

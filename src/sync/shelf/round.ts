@@ -40,7 +40,7 @@ export function countDoneTasks(termIndex: TermIndex, discountList: DiscountList)
   }
 
   return (
-    termIndex.closedTodayTerms.filter(wasTask).length +
+    [...termIndex.closedTodayTerms.values()].filter(wasTask).length +
     discountList.hasPriceTag.filter(isTaggedToday).length
   );
 }

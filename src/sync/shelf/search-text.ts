@@ -6,13 +6,15 @@ export function getSearchText({ title, plu, barcode }: Card): string {
   return normalizeSearchText(`${title} ${plu ?? ''} ${barcode ?? ''}`);
 }
 
-/** Keeps the entries that contain every token. Each pass leaves fewer entries for the next. */
+/** Keeps the entries that contain every token. The longest usually excludes the most, so it is first. */
 export function filterBySearchTokens<Entry extends { searchText: string }>(
   entries: readonly Entry[],
   tokens: readonly string[],
 ): readonly Entry[] {
-  return tokens.reduce(
-    (matches, token) => matches.filter((entry) => entry.searchText.includes(token)),
-    entries,
-  );
+  return [...tokens]
+    .sort((left, right) => right.length - left.length)
+    .reduce(
+      (matches, token) => matches.filter((entry) => entry.searchText.includes(token)),
+      entries,
+    );
 }

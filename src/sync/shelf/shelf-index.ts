@@ -11,7 +11,7 @@ import type { DataChange, SyncData } from '../types';
 import { CardCatalog, scheduleWithTimer, type ScheduleTask } from './card-catalog';
 import { countDoneTasks, groupBySection, splitByPriceTag } from './round';
 import { TermIndex } from './term-index';
-import { COUNTER_FILTERS, filterTerms, groupByUrgency, searchTerms } from './term-list';
+import { COUNTER_FILTERS, countTerms, createTermList, filterGroups } from './term-list';
 import type {
   Counters,
   DayCount,
@@ -21,6 +21,7 @@ import type {
   TermFilter,
   TermGroup,
   TermList,
+  Urgency,
 } from './types';
 
 /**
@@ -30,7 +31,7 @@ import type {
 export class ShelfIndex {
   private revision = 0;
   private catalog: CardCatalog;
-  /** Built by the first query after a reset, when `data.store` is known. */
+  /** Dropped when the day or a rule changes, and built again by the next query. */
   private builtTermIndex: TermIndex | undefined;
   private readonly emitter = createEmitter<void>();
   private readonly unsubscribeFromData: Unsubscribe;
@@ -56,7 +57,7 @@ export class ShelfIndex {
   setToday(today: IsoDate): void {
     if (today === this.currentDate) return;
     this.currentDate = today;
-    this.builtTermIndex?.reevaluateTerms(today);
+    this.builtTermIndex = undefined;
     this.publishRevision();
   }
 
@@ -89,24 +90,24 @@ export class ShelfIndex {
   }
 
   /** In order of expiry date. */
-  getOpenTerms(filter: TermFilter = {}): readonly ShelfTerm[] {
-    return filterTerms(this.termIndex.openTerms, filter, this.today);
-  }
-
-  getOpenTermsOfCard(cardId: string): ShelfTerm[] {
-    return this.termIndex.openTerms.filter(({ card }) => card.id === cardId);
+  getOpenTermsOfCard(cardId: string): readonly ShelfTerm[] {
+    return this.termIndex.openTerms.getTermsOfCard(cardId);
   }
 
   getTermList(filter: TermFilter, query = ''): TermList {
-    return groupByUrgency(searchTerms(this.getOpenTerms(filter), query));
+    return createTermList(this.filterGroups(filter), query);
+  }
+
+  countOpenTerms(filter: TermFilter = {}): number {
+    return countTerms(this.filterGroups(filter));
   }
 
   getCounters(): Counters {
     return {
-      expiredCount: this.getOpenTerms(COUNTER_FILTERS.expiredCount).length,
-      toRemoveCount: this.getOpenTerms(COUNTER_FILTERS.toRemoveCount).length,
-      discountCount: this.getOpenTerms(COUNTER_FILTERS.discountCount).length,
-      expiringSoonCount: this.getOpenTerms(COUNTER_FILTERS.expiringSoonCount).length,
+      expiredCount: this.countOpenTerms(COUNTER_FILTERS.expiredCount),
+      toRemoveCount: this.countOpenTerms(COUNTER_FILTERS.toRemoveCount),
+      discountCount: this.countOpenTerms(COUNTER_FILTERS.discountCount),
+      expiringSoonCount: this.countOpenTerms(COUNTER_FILTERS.expiringSoonCount),
     };
   }
 
@@ -114,22 +115,22 @@ export class ShelfIndex {
   getDayCounts(): DayCount[] {
     return Array.from({ length: EXPIRING_SOON_DAYS + 1 }, (_, dayOffset) => {
       const date = addDays(this.today, dayOffset);
-      return { date, termCount: this.getOpenTerms({ period: { from: date, to: date } }).length };
+      return { date, termCount: this.countOpenTerms({ period: { from: date, to: date } }) };
     });
   }
 
   /** Grouped by section, in floor order. */
   getRemovalList(): TermGroup<Section | undefined>[] {
-    return groupBySection(this.getOpenTerms({ status: 'to_remove' }), this.getSections());
+    return groupBySection(this.termIndex.openTerms.getTerms('toRemove'), this.getSections());
   }
 
   getDiscountList(): DiscountList {
-    return splitByPriceTag(this.getOpenTerms({ status: 'discount' }));
+    return splitByPriceTag(this.termIndex.openTerms.getTerms('discount'));
   }
 
   getRound(): Round {
     const discountList = this.getDiscountList();
-    const toRemoveCount = this.getOpenTerms({ status: 'to_remove' }).length;
+    const toRemoveCount = this.countOpenTerms({ status: 'to_remove' });
     const needsPriceTagCount = discountList.needsPriceTag.length;
     return {
       toRemoveCount,
@@ -139,7 +140,7 @@ export class ShelfIndex {
     };
   }
 
-  /** By title, after the cards whose PLU or barcode equals `query`. An empty query finds all. */
+  /** By title, after the cards whose PLU equals `query`. An empty query finds all. */
   searchCards(query: string): Card[] {
     return this.catalog.searchIndex.searchCards(query);
   }
@@ -165,13 +166,18 @@ export class ShelfIndex {
     return this.builtTermIndex;
   }
 
+  private filterGroups(filter: TermFilter): TermGroup<Urgency>[] {
+    return filterGroups(this.termIndex.openTerms.getGroups(), filter, this.today);
+  }
+
   private applyChange(change: DataChange): void {
     if (change.type === 'reset') {
       this.builtTermIndex = undefined;
       this.catalog.dispose();
       this.catalog = new CardCatalog(this.data.cards, this.scheduleTask);
     } else {
-      this.builtTermIndex?.applyChange(change);
+      if (change.sections.size > 0 || change.stores.size > 0) this.builtTermIndex = undefined;
+      this.builtTermIndex?.updateTerms(change);
       this.catalog.invalidateCards(change.cards);
     }
     this.publishRevision();

@@ -21,18 +21,38 @@ export function findPartitionIndex<Item>(
   return low;
 }
 
-/** Returns a new sorted array. Costs one copy of `sortedItems`, and no full sort. */
+/** Returns a sorted array with `addedItems`. Costs one copy of `sortedItems`, and no full sort. */
 export function insertSorted<Item>(
   sortedItems: readonly Item[],
   addedItems: readonly Item[],
   compare: Comparator<Item>,
-): Item[] {
+): readonly Item[] {
+  if (addedItems.length === 0) return sortedItems;
+
   const result: Item[] = [];
   let index = 0;
   for (const addedItem of [...addedItems].sort(compare)) {
     const endIndex = findPartitionIndex(sortedItems, (item) => compare(item, addedItem) < 0);
     for (; index < endIndex; index += 1) result.push(sortedItems[index]!);
     result.push(addedItem);
+  }
+  return result.concat(sortedItems.slice(index));
+}
+
+/** Returns a sorted array without `removedItems`, each of which must be in `sortedItems`. */
+export function removeSorted<Item>(
+  sortedItems: readonly Item[],
+  removedItems: readonly Item[],
+  compare: Comparator<Item>,
+): readonly Item[] {
+  if (removedItems.length === 0) return sortedItems;
+
+  const result: Item[] = [];
+  let index = 0;
+  for (const removedItem of [...removedItems].sort(compare)) {
+    const endIndex = findPartitionIndex(sortedItems, (item) => compare(item, removedItem) < 0);
+    for (; index < endIndex; index += 1) result.push(sortedItems[index]!);
+    index += 1;
   }
   return result.concat(sortedItems.slice(index));
 }

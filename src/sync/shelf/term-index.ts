@@ -2,25 +2,17 @@ import { getTermStatus, isOpenStatus, type IsoDate, type OpenStatus } from '@she
 import type { Card, Section, Term } from '../../api/types';
 import type { ChangedIds, SyncData } from '../types';
 import { getSearchText } from './search-text';
-import { compareText, insertSorted } from './sorted-arrays';
 import { StoreDay } from './store-day';
 import type { ShelfTerm } from './types';
+import { UrgencyGroups } from './urgency-groups';
 
-function compareTerms(left: ShelfTerm, right: ShelfTerm): number {
-  return (
-    left.daysLeft - right.daysLeft ||
-    compareText(left.searchText, right.searchText) ||
-    compareText(left.term.id, right.term.id)
-  );
-}
-
-/** Keeps the store's open terms sorted, and evaluates again only those that a change affects. */
+/** Evaluates the store's terms for one day and one set of rules, and follows changes to rows. */
 export class TermIndex {
-  day: StoreDay;
-  /** Sorted by expiry date, then by title. A term whose card has not arrived yet is left out. */
-  openTerms: readonly ShelfTerm[] = [];
-  closedTodayTerms: readonly ShelfTerm[] = [];
-  private removalLeadDays: number;
+  readonly day: StoreDay;
+  /** A term whose card has not arrived yet is left out. */
+  readonly openTerms = new UrgencyGroups();
+  readonly closedTodayTerms = new Map<string, ShelfTerm>();
+  private readonly removalLeadDays: number;
 
   constructor(
     private readonly data: SyncData,
@@ -31,35 +23,16 @@ export class TermIndex {
     this.addTerms([...data.terms.values()]);
   }
 
-  /** Statuses change with the day and the rules, but the order of the terms does not. */
-  reevaluateTerms(today: IsoDate): void {
-    this.day = new StoreDay(today, this.data.store.timezone);
-    this.removalLeadDays = this.data.store.removalLeadDays;
-
-    const reevaluate = ({ term, card, searchText }: ShelfTerm) =>
-      this.evaluateTerm(term, card, searchText);
-    this.openTerms = this.openTerms.map(reevaluate);
-    this.closedTodayTerms = this.closedTodayTerms
-      .filter(({ term }) => this.day.includesInstant(term.closedAt))
-      .map(reevaluate);
-  }
-
-  applyChange(change: ChangedIds): void {
-    if (change.sections.size > 0 || change.stores.has(this.data.store.id)) {
-      this.reevaluateTerms(this.day.date);
-    }
-
+  updateTerms(change: Pick<ChangedIds, 'terms' | 'cards'>): void {
     const termIds = new Set(change.terms);
     if (change.cards.size > 0) {
       this.data.terms.forEach((term) => {
         if (change.cards.has(term.itemId)) termIds.add(term.id);
       });
     }
-    if (termIds.size === 0) return;
 
-    const isUnchanged = ({ term }: ShelfTerm) => !termIds.has(term.id);
-    this.openTerms = this.openTerms.filter(isUnchanged);
-    this.closedTodayTerms = this.closedTodayTerms.filter(isUnchanged);
+    for (const termId of termIds) this.closedTodayTerms.delete(termId);
+    this.openTerms.removeTerms(termIds);
     this.addTerms([...termIds].flatMap((termId) => this.data.terms.get(termId) ?? []));
   }
 
@@ -68,23 +41,32 @@ export class TermIndex {
     return getTermStatus({ daysLeft, removalLeadDays: this.removalLeadDays, discountDays });
   }
 
-  evaluateTerm(term: Term, card: Card, searchText = getSearchText(card)): ShelfTerm {
+  evaluateTerm(term: Term, card: Card): ShelfTerm {
     const section = this.data.sections.get(card.sectionId);
     const daysLeft = this.day.getDaysLeft(term.expiryDate);
     const status = isOpenStatus(term.status) ? this.getOpenStatus(daysLeft, section) : term.status;
-    return { term, card, section, daysLeft, status, searchText };
+    return {
+      term,
+      card,
+      section,
+      daysLeft,
+      quantity: term.quantity,
+      status,
+      searchText: getSearchText(card),
+    };
   }
 
   private addTerms(terms: readonly Term[]): void {
     const openTerms: ShelfTerm[] = [];
-    const closedTodayTerms: ShelfTerm[] = [];
     for (const term of terms) {
-      const isOpen = isOpenStatus(term.status);
-      if (!isOpen && !this.day.includesInstant(term.closedAt)) continue;
       const card = this.data.cards.get(term.itemId);
-      if (card) (isOpen ? openTerms : closedTodayTerms).push(this.evaluateTerm(term, card));
+      if (!card) continue;
+      if (isOpenStatus(term.status)) {
+        openTerms.push(this.evaluateTerm(term, card));
+      } else if (this.day.includesInstant(term.closedAt)) {
+        this.closedTodayTerms.set(term.id, this.evaluateTerm(term, card));
+      }
     }
-    this.openTerms = insertSorted(this.openTerms, openTerms, compareTerms);
-    this.closedTodayTerms = this.closedTodayTerms.concat(closedTodayTerms);
+    this.openTerms.addTerms(openTerms);
   }
 }

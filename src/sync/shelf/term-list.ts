@@ -26,24 +26,34 @@ export function getDateRange(period: ExpiryPeriod | undefined, today: IsoDate): 
   return period ?? {};
 }
 
-/** `sortedTerms` must be in order of expiry date. */
-export function filterTerms(
-  sortedTerms: readonly ShelfTerm[],
+function sliceDateRange(
+  terms: readonly ShelfTerm[],
+  { from, to }: DateRange,
+): readonly ShelfTerm[] {
+  const startIndex = from ? findPartitionIndex(terms, ({ term }) => term.expiryDate < from) : 0;
+  const endIndex = to ? findPartitionIndex(terms, ({ term }) => term.expiryDate <= to) : undefined;
+  return terms.slice(startIndex, endIndex);
+}
+
+/** The terms of each group must share a status and be in order of expiry date. */
+export function filterGroups(
+  groups: readonly TermGroup<Urgency>[],
   { sectionId, status, tagId, period }: TermFilter,
   today: IsoDate,
-): readonly ShelfTerm[] {
-  const { from, to } = getDateRange(period, today);
-  let terms = sortedTerms;
-  if (to)
-    terms = terms.slice(
-      0,
-      findPartitionIndex(terms, ({ term }) => term.expiryDate <= to),
-    );
-  if (from) terms = terms.slice(findPartitionIndex(terms, ({ term }) => term.expiryDate < from));
-  if (status) terms = terms.filter((shelfTerm) => shelfTerm.status === status);
-  if (sectionId) terms = terms.filter(({ card }) => card.sectionId === sectionId);
-  if (tagId) terms = terms.filter(({ term }) => term.tagIds.includes(tagId));
-  return terms;
+): TermGroup<Urgency>[] {
+  const dateRange = getDateRange(period, today);
+  return groups
+    .filter((group) => !status || group.terms[0]?.status === status)
+    .map((group) => {
+      let terms = sliceDateRange(group.terms, dateRange);
+      if (sectionId) terms = terms.filter(({ card }) => card.sectionId === sectionId);
+      if (tagId) terms = terms.filter(({ term }) => term.tagIds.includes(tagId));
+      return { key: group.key, terms };
+    });
+}
+
+export function countTerms(groups: readonly TermGroup<Urgency>[]): number {
+  return groups.reduce((termCount, { terms }) => termCount + terms.length, 0);
 }
 
 export function searchTerms(terms: readonly ShelfTerm[], query: string): readonly ShelfTerm[] {
@@ -51,30 +61,16 @@ export function searchTerms(terms: readonly ShelfTerm[], query: string): readonl
 }
 
 export function countPieces(terms: readonly ShelfTerm[]): number {
-  return terms.reduce((pieceCount, { term }) => pieceCount + term.quantity, 0);
+  return terms.reduce((pieceCount, { quantity }) => pieceCount + quantity, 0);
 }
 
-export function groupByUrgency(openTerms: readonly ShelfTerm[]): TermList {
-  const toRemove: ShelfTerm[] = [];
-  const discount: ShelfTerm[] = [];
-  const expiringSoon: ShelfTerm[] = [];
-  const later: ShelfTerm[] = [];
-  for (const shelfTerm of openTerms) {
-    if (shelfTerm.status === 'to_remove') toRemove.push(shelfTerm);
-    else if (shelfTerm.status === 'discount') discount.push(shelfTerm);
-    else if (shelfTerm.daysLeft <= EXPIRING_SOON_DAYS) expiringSoon.push(shelfTerm);
-    else later.push(shelfTerm);
-  }
-
-  const groups: TermGroup<Urgency>[] = [
-    { key: 'toRemove', terms: toRemove },
-    { key: 'discount', terms: discount },
-    { key: 'expiringSoon', terms: expiringSoon },
-    { key: 'later', terms: later },
-  ];
+export function createTermList(filteredGroups: TermGroup<Urgency>[], query: string): TermList {
+  const groups = filteredGroups
+    .map(({ key, terms }) => ({ key, terms: searchTerms(terms, query) }))
+    .filter(({ terms }) => terms.length > 0);
   return {
-    groups: groups.filter(({ terms }) => terms.length > 0),
-    termCount: openTerms.length,
-    pieceCount: countPieces(openTerms),
+    groups,
+    termCount: countTerms(groups),
+    pieceCount: groups.reduce((pieceCount, { terms }) => pieceCount + countPieces(terms), 0),
   };
 }

@@ -8,6 +8,8 @@ export interface ShelfTerm {
   /** Undefined while a sync has deleted the section but not yet moved the card. */
   section: Section | undefined;
   daysLeft: number;
+  /** A copy of `term.quantity`: totals over a whole store run twice as fast without the lookup. */
+  quantity: number;
   /** Derived for today. Prefer it to `term.status`, which is as old as the last sync. */
   status: TermStatus;
   /** The card's normalized title, PLU and barcode. */
@@ -32,6 +34,7 @@ export interface TermFilter {
   period?: ExpiryPeriod;
 }
 
+/** `expiringSoon` and `later` divide the status `active`. */
 export type Urgency = 'toRemove' | 'discount' | 'expiringSoon' | 'later';
 
 export interface TermGroup<Key = string> {
