@@ -5,6 +5,7 @@ import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { AppDependencies } from './dependencies';
 import { registerAuthentication } from './plugins/authentication';
+import { registerConnectionDraining } from './plugins/connection-draining';
 import { registerOpenApi } from './plugins/openapi';
 import { registerProblemDetails, sendProblem } from './plugins/problem-details';
 import { MAX_HUB_MESSAGE_BYTES } from './realtime/protocol';
@@ -49,6 +50,7 @@ export async function buildApp(
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   registerProblemDetails(app);
+  registerConnectionDraining(app);
 
   await options.extendApp?.(app);
   await registerOpenApi(app);

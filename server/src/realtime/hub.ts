@@ -39,6 +39,7 @@ export class Hub {
   private readonly storeGroups = new Groups<HubConnection>();
   private listener?: ChangeListener;
   private livenessTimer?: NodeJS.Timeout;
+  private isStopped = false;
 
   constructor(
     private readonly context: ServiceContext,
@@ -46,6 +47,8 @@ export class Hub {
   ) {}
 
   accept(socket: WebSocket, authentication: Authentication): void {
+    if (this.isStopped) return socket.terminate();
+
     const connection = new HubConnection(socket, authentication, this.context.clock);
     this.connections.add(connection);
     this.chainGroups.add(authentication.user.chainId, connection);
@@ -62,6 +65,7 @@ export class Hub {
   }
 
   async stop(): Promise<void> {
+    this.isStopped = true;
     clearInterval(this.livenessTimer);
     for (const connection of this.connections) connection.close('The server is shutting down');
     await this.listener?.stop();

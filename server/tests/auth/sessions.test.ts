@@ -1,0 +1,189 @@
+import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { sessions, users } from '../../src/db/schema';
+import type { Session } from '../../src/schemas/entities';
+import { ACCESS_TOKEN_LIFETIME_MS, SESSION_LIFETIME_MS } from '../../src/services/auth/sessions';
+import { createTokenCodecs } from '../../src/services/auth/tokens';
+import {
+  createApiClient,
+  createChainFixture,
+  getProblem,
+  getSuccessBody,
+  TEST_PASSWORD,
+  useTestApp,
+  type ApiResponse,
+} from '../support';
+
+const testApp = useTestApp();
+let email: string;
+let session: Session;
+
+function logIn(fields = {}): Promise<ApiResponse> {
+  return createApiClient(testApp.app).post('/auth/login', {
+    email,
+    password: TEST_PASSWORD,
+    ...fields,
+  });
+}
+
+function refresh({ refreshToken }: Pick<Session, 'refreshToken'>): Promise<ApiResponse> {
+  return createApiClient(testApp.app).post('/auth/refresh', { refreshToken });
+}
+
+async function rotate(current: Session): Promise<Session> {
+  return getSuccessBody(await refresh(current));
+}
+
+function syncWith(accessToken: string): Promise<ApiResponse> {
+  return createApiClient(testApp.app, () => accessToken).get('/sync');
+}
+
+async function deactivateUser(): Promise<void> {
+  await testApp.db.update(users).set({ active: false }).where(eq(users.id, session.user.id));
+}
+
+beforeEach(async () => {
+  email = (await createChainFixture(testApp)).worker.user.email;
+  session = getSuccessBody(await logIn());
+});
+
+describe('POST /auth/login', () => {
+  it('ignores the case of the email and the spaces around it', async () => {
+    expect((await logIn({ email: ` ${email.toUpperCase()} ` })).json().user).toEqual(session.user);
+  });
+
+  it.each([{ password: 'wrong' }, { email: 'unknown@example.com' }])(
+    'refuses %j',
+    async (fields) => {
+      expect(getProblem(await logIn(fields))).toEqual([401, 'invalid_credentials']);
+    },
+  );
+
+  it('refuses a deactivated user', async () => {
+    await deactivateUser();
+
+    expect(getProblem(await logIn())).toEqual([401, 'invalid_credentials']);
+  });
+});
+
+describe('an access token', () => {
+  it('expires', async () => {
+    testApp.advanceTime(ACCESS_TOKEN_LIFETIME_MS);
+
+    expect(getProblem(await syncWith(session.accessToken))).toEqual([401, 'unauthorized']);
+  });
+
+  it('stops working when its user is deactivated', async () => {
+    await deactivateUser();
+
+    expect(getProblem(await syncWith(session.accessToken))).toEqual([401, 'unauthorized']);
+  });
+
+  it.each([
+    ['malformed', () => 'a.b.c'],
+    ['a refresh token', () => session.refreshToken],
+    [
+      'signed with another secret',
+      () =>
+        createTokenCodecs(randomUUID()).access.sign({ sub: session.user.id, sid: '', exp: 2e9 }),
+    ],
+  ])('is refused when it is %s', async (_name, getToken) => {
+    expect(getProblem(await syncWith(getToken()))).toEqual([401, 'unauthorized']);
+  });
+
+  it('is not read from the query string of a REST route', async () => {
+    const response = await createApiClient(testApp.app).get('/sync', {
+      access_token: session.accessToken,
+    });
+
+    expect(getProblem(response)).toEqual([401, 'unauthorized']);
+  });
+});
+
+describe('POST /auth/refresh', () => {
+  it('issues a working access token', async () => {
+    testApp.advanceTime(ACCESS_TOKEN_LIFETIME_MS);
+
+    expect((await syncWith((await rotate(session)).accessToken)).statusCode).toBe(200);
+  });
+
+  it('answers a repeat with the same refresh token', async () => {
+    const [first, second] = await Promise.all([rotate(session), rotate(session)]);
+
+    expect(second.refreshToken).toBe(first.refreshToken);
+  });
+
+  it('refuses a token once its successor has been used', async () => {
+    await rotate(await rotate(session));
+
+    expect(getProblem(await refresh(session))).toEqual([401, 'invalid_refresh_token']);
+  });
+
+  it('accepts a token issued after the backup that the database was restored from', async () => {
+    const newest = await rotate(await rotate(session));
+    await testApp.db
+      .update(sessions)
+      .set({ generation: 0 })
+      .where(eq(sessions.userId, session.user.id));
+
+    expect((await refresh(newest)).statusCode).toBe(200);
+  });
+
+  it('extends the session', async () => {
+    testApp.advanceTime(SESSION_LIFETIME_MS - 1);
+    const next = await rotate(session);
+    testApp.advanceTime(SESSION_LIFETIME_MS - 1);
+
+    expect((await refresh(next)).statusCode).toBe(200);
+  });
+
+  it.each([
+    ['its lifetime', async () => testApp.advanceTime(SESSION_LIFETIME_MS)],
+    ['deactivation', deactivateUser],
+    ['logout', () => createApiClient(testApp.app).post('/auth/logout', session)],
+  ])('refuses a token after %s', async (_name, revokeToken) => {
+    await revokeToken();
+
+    expect(getProblem(await refresh(session))).toEqual([401, 'invalid_refresh_token']);
+  });
+});
+
+describe('POST /auth/password', () => {
+  const newPassword = 'a new password';
+
+  function changePassword(fields = {}): Promise<ApiResponse> {
+    const body = { currentPassword: TEST_PASSWORD, newPassword, ...fields };
+    return createApiClient(testApp.app, () => session.accessToken).post('/auth/password', body);
+  }
+
+  it('replaces the password', async () => {
+    await changePassword();
+
+    expect((await logIn()).statusCode).toBe(401);
+    expect((await logIn({ password: newPassword })).statusCode).toBe(200);
+  });
+
+  it("revokes only the user's other sessions", async () => {
+    const otherSession = getSuccessBody<Session>(await logIn());
+
+    await changePassword();
+
+    expect((await refresh(otherSession)).statusCode).toBe(401);
+    expect((await refresh(session)).statusCode).toBe(200);
+  });
+
+  it('refuses a wrong current password', async () => {
+    expect(getProblem(await changePassword({ currentPassword: 'wrong' }))).toEqual([
+      403,
+      'wrong_current_password',
+    ]);
+  });
+
+  it('succeeds when it is repeated', async () => {
+    const clientOpId = randomUUID();
+    await changePassword({ clientOpId });
+
+    expect((await changePassword({ clientOpId })).statusCode).toBe(204);
+  });
+});
