@@ -4,7 +4,7 @@ import type { Term, User } from '../../src/api/types';
 import { SAVE_DELAY_MS } from '../../src/sync/cache/cache-writer';
 import type { Operation } from '../../src/sync/types';
 import { createMemoryServer, SEEDED_PASSWORD } from '../memory-server';
-import { TestPhone, type Interceptor } from './test-phone';
+import { TestPhone, waitForAbort, type Interceptor } from './test-phone';
 
 export const NOW = '2027-01-10T08:00:00.000Z';
 export const EXPIRY_DATE = '2027-01-20';
@@ -112,4 +112,9 @@ export function loseResponses(route: string): Interceptor {
 export function failRequests(route: string): Interceptor {
   return (request, forward) =>
     request.route === route ? Promise.reject(new TypeError('The request was lost.')) : forward();
+}
+
+/** The requests to `route` get no answer until they are aborted. */
+export function stallRequests(route: string): Interceptor {
+  return (request, forward) => (request.route === route ? waitForAbort(request.signal) : forward());
 }

@@ -22,6 +22,12 @@ export type Interceptor = (
   forward: () => Promise<Response>,
 ) => Promise<Response>;
 
+export function waitForAbort(signal: RequestInit['signal']): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    signal?.addEventListener('abort', () => reject(new Error('The request was aborted.')));
+  });
+}
+
 /** The app's data layer on in-memory device services and a manual clock. */
 export class TestPhone {
   readonly clock;

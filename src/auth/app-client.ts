@@ -11,6 +11,9 @@ import { SessionTokens } from './session-tokens';
 import { createLoginStorage } from './stored-login';
 import type { AppClient, AppClientDependencies, SessionState } from './types';
 
+/** How long sign-out waits for the queue on a network that does not answer. */
+export const SIGN_OUT_TIMEOUT_MS = 10_000;
+
 interface ActiveSession {
   tokens: SessionTokens;
   transport: Transport;
@@ -132,7 +135,10 @@ export function createAppClient(dependencies: AppClientDependencies): AppClient 
 
     async signOut() {
       const session = requireSession();
-      await session.engine.sendQueue();
+      await new Promise<void>((resolve) => {
+        const cancelTimer = clock.startTimer(resolve, SIGN_OUT_TIMEOUT_MS);
+        void session.engine.sendQueue().then(cancelTimer).then(resolve);
+      });
       const unsentOperations = session.engine.status.getState().queuedOperations;
       if (unsentOperations.length > 0) return { isSignedOut: false, unsentOperations };
       await logOut(session);

@@ -24,7 +24,8 @@ export class IdReplacements {
   /** Returns `entry` itself when it has no replaced id. */
   resolveEntry<Entry extends QueuedOperation>(entry: Entry): Entry {
     const tagIds = 'tagIds' in entry.operation ? entry.operation.tagIds : undefined;
-    const ids = [entry.operation.id, entry.itemId, ...(tagIds ?? [])];
+    const itemId = 'itemId' in entry.operation ? entry.operation.itemId : entry.itemId;
+    const ids = [entry.operation.id, itemId, ...(tagIds ?? [])];
     if (!ids.some((id) => id !== null && this.newIdsByOldId.has(id))) return entry;
 
     const operation = { ...entry.operation, id: this.resolveId(entry.operation.id) };
