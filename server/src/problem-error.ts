@@ -29,6 +29,7 @@ const STATUS_BY_CODE: Record<ProblemCode, number> = {
   expiry_too_far: 422,
   quantity_limit_exceeded: 422,
   photo_invalid: 422,
+  import_too_many_sections: 422,
   import_not_utf8: 422,
   import_unreadable: 422,
   import_title_column_missing: 422,

@@ -19,6 +19,7 @@ export const LIMITS = {
   photoPixels: 60_000_000,
   importBytes: 20 * 1024 * 1024,
   importRows: 200_000,
+  importNewSections: 200,
   freePlan: { storeCount: 1, activeUserCount: 5 },
 } as const;
 

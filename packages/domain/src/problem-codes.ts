@@ -28,6 +28,7 @@ export const PROBLEM_CODES = [
   'photo_too_large',
   'import_too_large',
   'import_too_many_rows',
+  'import_too_many_sections',
   'import_not_utf8',
   'import_unreadable',
   'import_title_column_missing',

@@ -1,8 +1,12 @@
 import { authRoutes } from './auth';
+import { cardImportRoutes } from './card-import';
 import { chainRoutes } from './chains';
 import { healthRoutes } from './health';
 import { hubRoutes } from './hub';
+import { reportRoutes } from './reports';
 import type { RoutePlugin } from './route-plugin';
+import { statisticsRoutes } from './statistics';
+import { subscriptionRoutes } from './subscription';
 import { syncRoutes } from './sync';
 import { termRoutes } from './terms';
 
@@ -15,6 +19,12 @@ export const ROUTE_PLUGINS: RoutePlugin[] = [
   syncRoutes,
   termRoutes,
   hubRoutes,
+
+  // Back office
+  reportRoutes,
+  statisticsRoutes,
+  cardImportRoutes,
+  subscriptionRoutes,
 
   // Operations
   healthRoutes,

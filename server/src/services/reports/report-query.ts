@@ -1,0 +1,69 @@
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Queryable } from '../../db/database';
+import { cards, sections, terms, type StoreRow } from '../../db/schema';
+import type { Period } from '../period';
+import type { Column, SheetRow } from '../spreadsheet/write-workbook';
+import type { ReportTexts } from './texts';
+
+export interface ReportRequest {
+  db: Queryable;
+  store: StoreRow;
+  period: Period;
+  texts: ReportTexts;
+}
+
+export const REPORT_BATCH_SIZE = 2_000;
+
+/** The item and expiry date, which every report shows in the same way. */
+export const TERM_FIELDS = {
+  sectionName: sections.name,
+  title: cards.title,
+  plu: cards.plu,
+  expiryDate: terms.expiryDate,
+};
+
+export function getTermColumns({ headers }: ReportTexts): Column[] {
+  return [
+    { header: headers.section, width: 22, type: 'text' },
+    { header: headers.title, width: 50, type: 'text' },
+    { header: headers.plu, width: 12, type: 'text' },
+    { header: headers.expiry, width: 15, type: 'date' },
+    { header: headers.quantity, width: 12, type: 'number' },
+  ];
+}
+
+export interface TermValues {
+  sectionName: string;
+  title: string;
+  plu: string | null;
+  expiryDate: string;
+  quantity: number;
+}
+
+export function getTermCells(row: TermValues): SheetRow {
+  return [row.sectionName, row.title, row.plu, row.expiryDate, row.quantity];
+}
+
+/** Selects the rows that sort after `values` in the order of `columns`. */
+export function isAfter(columns: SQLWrapper[], values: unknown[]): SQL {
+  return sql`${columns} > ${values}`;
+}
+
+/**
+ * Pages through a query by its sort key. Each page is a statement of its own, so no database
+ * connection is held while a slow client reads. The next page loads while one is being written.
+ */
+export async function* readInBatches<Row>(
+  selectPage: (lastRow: Row | undefined) => Promise<Row[]>,
+  toCells: (row: Row) => SheetRow,
+): AsyncGenerator<SheetRow[]> {
+  let rows = await selectPage(undefined);
+  while (rows.length === REPORT_BATCH_SIZE) {
+    const nextPage = selectPage(rows.at(-1));
+    // The await below reports a failure; it is never reached if the client has disconnected.
+    nextPage.catch(() => undefined);
+    yield rows.map(toCells);
+    rows = await nextPage;
+  }
+  yield rows.map(toCells);
+}

@@ -1,0 +1,47 @@
+import { runTransaction } from '../../db/database';
+import { storeSubscriptions } from '../../db/schema';
+import { ENTITLEMENTS } from './receipt-verifier';
+import { matchSubscription, savePurchase, type SubscriptionContext } from './save-purchase';
+
+type SubscriptionRow = typeof storeSubscriptions.$inferSelect;
+
+async function recheckSubscription(
+  { db, clock, receiptVerifiers }: SubscriptionContext,
+  { chainId, platform, purchaseId, plan, status }: SubscriptionRow,
+): Promise<void> {
+  const verifier = receiptVerifiers[platform];
+  if (!verifier) return;
+
+  const answer = await verifier.verifyReceipt(purchaseId);
+  // The purchase may be unknown by now, or have been renewed on behalf of another chain.
+  const isOwn = answer?.purchaseId === purchaseId && (answer.chainId ?? chainId) === chainId;
+  const purchase = isOwn ? answer : { purchaseId, chainId, entitlement: ENTITLEMENTS.ended };
+
+  const checkedAt = clock();
+  if (purchase.entitlement.plan === plan && purchase.entitlement.status === status) {
+    await db
+      .update(storeSubscriptions)
+      .set({ checkedAt })
+      .where(matchSubscription(platform, purchaseId));
+  } else {
+    await runTransaction(db, (tx) => savePurchase(tx, { chainId, platform, purchase, checkedAt }));
+  }
+  if (isOwn) await answer.acknowledgePurchase?.();
+}
+
+/**
+ * Asks the stores about every recorded purchase, ended ones included, since those can be renewed
+ * outside the app. A purchase whose store does not answer keeps its state until the next run.
+ */
+export async function recheckSubscriptions(context: SubscriptionContext): Promise<void> {
+  const rows = await context.db
+    .select()
+    .from(storeSubscriptions)
+    .orderBy(storeSubscriptions.checkedAt);
+  for (const row of rows) {
+    await recheckSubscription(context, row).catch((error: unknown) => {
+      const { chainId, platform } = row;
+      context.logger.error({ err: error, chainId, platform }, 'Subscription recheck failed');
+    });
+  }
+}
