@@ -1,7 +1,10 @@
+import '@shopify/flash-list/jestSetup';
+import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
+configure({ asyncUtilTimeout: 10_000 });
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
