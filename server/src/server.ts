@@ -3,9 +3,11 @@ import { systemClock } from './clock';
 import type { Config } from './config';
 import { createDatabase } from './db/database';
 import type { AppDependencies } from './dependencies';
+import { startJobs, type Jobs } from './jobs/start-jobs';
 import { createLogger } from './logger';
 import { createTokenCodecs } from './services/auth/tokens';
 import { checkDatabase } from './services/health';
+import { createReferenceLookup } from './services/lookup/reference-lookup';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 
@@ -33,7 +35,7 @@ export function createDependencies(
     clock: systemClock,
     logger: createLogger(config.LOG_LEVEL),
     tokens: createTokenCodecs(config.JWT_SECRET),
-    productLookup: { findProduct: async () => null },
+    productLookup: createReferenceLookup(db),
     receiptVerifiers: {},
     ...overrides,
   };
@@ -45,15 +47,17 @@ export async function startServer(
 ): Promise<RunningServer> {
   const dependencies = createDependencies(config, overrides);
   const app = await buildApp(dependencies, { trustedProxies: config.TRUSTED_PROXIES, extendApp });
+  let jobs: Jobs | undefined;
 
   async function stop(): Promise<void> {
-    await app.close();
+    await Promise.all([app.close(), jobs?.stop()]);
     await dependencies.db.$client.end();
   }
 
   try {
     await checkDatabase(dependencies.db);
     const url = await app.listen({ host: config.HOST, port: config.PORT });
+    jobs = startJobs(dependencies);
     return { url, dependencies, stop };
   } catch (error) {
     await stop();

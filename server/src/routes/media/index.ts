@@ -1,0 +1,62 @@
+import { LIMITS } from '@shelfround/domain';
+import { z } from 'zod';
+import { idParamsSchema, operationSchema } from '../../schemas/fields';
+import { PHOTO_CONTENT_TYPE } from '../../services/media/encode-photo';
+import { readPhoto, savePhoto } from '../../services/media/photos';
+import { readUpload } from '../read-upload';
+import type { RoutePlugin } from '../route-plugin';
+
+const savedPhotoSchema = z.object({ url: z.string().describe('A path on this server.') });
+
+const PHOTO_RESPONSE = {
+  description: 'A JPEG image',
+  content: {
+    [PHOTO_CONTENT_TYPE]: {
+      schema: z.instanceof(Buffer).meta({ type: 'string', format: 'binary' }),
+    },
+  },
+};
+
+export const mediaRoutes: RoutePlugin = async (app) => {
+  const { dependencies } = app;
+
+  app.post(
+    '/media',
+    {
+      schema: {
+        summary: 'Stores an item photo',
+        description:
+          'The body is multipart/form-data with a JPEG, PNG or WebP in the field `file`.',
+        querystring: operationSchema,
+        response: { 200: savedPhotoSchema, 201: savedPhotoSchema },
+      },
+    },
+    async (request, reply) => {
+      const bytes = await readUpload(request, LIMITS.photoBytes, 'photo_too_large');
+      const upload = { clientOpId: request.query.clientOpId, bytes };
+      const { url, isCreated } = await savePhoto(dependencies, request.user, upload);
+      return reply.code(isCreated ? 201 : 200).send({ url });
+    },
+  );
+
+  app.get(
+    '/media/:id',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: 'Returns a photo or its thumbnail',
+        params: idParamsSchema,
+        querystring: z.object({ size: z.literal('thumbnail').optional() }),
+        response: { 200: PHOTO_RESPONSE },
+      },
+    },
+    async ({ params, query }, reply) => {
+      const bytes = await readPhoto(dependencies.db, params.id, query.size);
+      return reply
+        .type(PHOTO_CONTENT_TYPE)
+        .header('cache-control', 'public, max-age=31536000, immutable')
+        .header('cross-origin-resource-policy', 'cross-origin')
+        .send(bytes);
+    },
+  );
+};

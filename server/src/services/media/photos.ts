@@ -1,0 +1,36 @@
+import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
+import type { Queryable } from '../../db/database';
+import { media } from '../../db/schema';
+import { requireFound } from '../../problem-error';
+import type { User } from '../../schemas/entities';
+import type { ServiceContext } from '../context';
+import { runOnce } from '../operations';
+import { encodeUploadedPhoto } from './encode-photo';
+
+export function getPhotoUrl(mediaId: string): string {
+  return `/media/${mediaId}`;
+}
+
+export async function savePhoto(
+  { db, clock }: ServiceContext,
+  user: User,
+  { clientOpId, bytes }: { clientOpId: string; bytes: Buffer },
+): Promise<{ url: string; isCreated: boolean }> {
+  const photo = await encodeUploadedPhoto(bytes);
+  const operation = { user, clientOpId, kind: 'media' };
+  const { resultId, isRepeat } = await runOnce(db, operation, async (tx) => {
+    const id = randomUUID();
+    await tx.insert(media).values({ ...photo, id, chainId: user.chainId, createdAt: clock() });
+    return { resultId: id };
+  });
+  return { url: getPhotoUrl(resultId), isCreated: !isRepeat };
+}
+
+export async function readPhoto(db: Queryable, id: string, size?: 'thumbnail'): Promise<Buffer> {
+  const [row] = await db
+    .select({ bytes: size === 'thumbnail' ? media.thumbnail : media.image })
+    .from(media)
+    .where(eq(media.id, id));
+  return requireFound(row, `Photo ${id}`).bytes;
+}

@@ -1,0 +1,123 @@
+import { CLOSED_TERM_RETENTION_DAYS, type TagColor } from '@shelfround/domain';
+import { and, arrayContains, eq, isNull, sql } from 'drizzle-orm';
+import type { Database, Queryable, Transaction } from '../../db/database';
+import { tags, terms, type TagRow } from '../../db/schema';
+import { ProblemError, requireFound } from '../../problem-error';
+import type { Tag, Tombstone, User } from '../../schemas/entities';
+import { isInStoreScope, requireRole, requireStore } from '../access';
+import type { ServiceContext } from '../context';
+import { toTag, toTombstone } from '../entities';
+import { writeOnce } from '../operations';
+
+export interface TagChange {
+  clientOpId: string;
+  name?: string;
+  color?: TagColor;
+}
+
+export interface NewTag extends Required<TagChange> {
+  id: string;
+  storeId: string;
+}
+
+/** Also returns a deleted tag. */
+async function requireTag(db: Queryable, user: User, id: string): Promise<TagRow> {
+  const [tag] = await db
+    .select()
+    .from(tags)
+    .where(and(eq(tags.id, id), isInStoreScope(user, tags)));
+  return requireFound(tag, `Tag ${id}`);
+}
+
+/** Applies a manager's write under the counter of `storeId`, which must be in the user's scope. */
+async function writeTag(
+  db: Database,
+  { user, clientOpId, storeId }: { user: User; clientOpId: string; storeId: string },
+  apply: (tx: Transaction, version: number) => Promise<string>,
+): Promise<{ row: TagRow; isRepeat: boolean }> {
+  const operation = {
+    user,
+    clientOpId,
+    kind: 'tag',
+    scope: { type: 'store', id: storeId },
+  } as const;
+  const { resultId, isRepeat } = await writeOnce(db, operation, async (tx, version) => {
+    requireRole(user, 'manager');
+    return { resultId: await apply(tx, version) };
+  });
+  return { row: await requireTag(db, user, resultId), isRepeat };
+}
+
+/** Returns the store's existing tag if it already has one with this name, in any letter case. */
+export async function createTag(
+  { db }: ServiceContext,
+  user: User,
+  { clientOpId, ...fields }: NewTag,
+): Promise<{ tag: Tag; isCreated: boolean }> {
+  const { id: storeId, chainId } = await requireStore(db, user, fields.storeId);
+  const { row, isRepeat } = await writeTag(
+    db,
+    { user, clientOpId, storeId },
+    async (tx, version) => {
+      const hasSameName = sql`lower(${tags.name}) = lower(${fields.name})`;
+      const [duplicate] = await tx
+        .select({ id: tags.id })
+        .from(tags)
+        .where(and(eq(tags.storeId, storeId), isNull(tags.deletedAt), hasSameName));
+      if (duplicate) return duplicate.id;
+
+      await tx.insert(tags).values({ ...fields, chainId, version });
+      return fields.id;
+    },
+  );
+  return { tag: toTag(row), isCreated: !isRepeat && row.id === fields.id };
+}
+
+export async function updateTag(
+  { db }: ServiceContext,
+  user: User,
+  id: string,
+  { clientOpId, ...fields }: TagChange,
+): Promise<Tag> {
+  const { storeId } = await requireTag(db, user, id);
+  const { row } = await writeTag(db, { user, clientOpId, storeId }, async (tx, version) => {
+    const { rowCount } = await tx
+      .update(tags)
+      .set({ ...fields, version })
+      .where(and(eq(tags.id, id), isNull(tags.deletedAt)));
+    if (!rowCount) throw new ProblemError('not_found', `Tag ${id} was deleted`);
+    return id;
+  });
+  return toTag(row);
+}
+
+export async function deleteTag(
+  { db, clock }: ServiceContext,
+  user: User,
+  id: string,
+  clientOpId: string,
+): Promise<Tombstone> {
+  const { storeId } = await requireTag(db, user, id);
+  const { row } = await writeTag(db, { user, clientOpId, storeId }, async (tx, version) => {
+    const now = clock();
+    const { rowCount } = await tx
+      .update(tags)
+      .set({ deletedAt: now, version })
+      .where(and(eq(tags.id, id), isNull(tags.deletedAt)));
+    if (!rowCount) return id;
+
+    // Terms that phones no longer cache keep their version, or /sync would send years of history.
+    const isUncached = sql`${terms.closedAt} < ${now}::timestamptz - make_interval(days => ${CLOSED_TERM_RETENTION_DAYS})`;
+    await tx
+      .update(terms)
+      .set({
+        tagIds: sql`array_remove(${terms.tagIds}, ${id})`,
+        version: sql`case when ${isUncached} then ${terms.version} else ${version} end`,
+      })
+      .where(
+        and(eq(terms.storeId, storeId), isNull(terms.deletedAt), arrayContains(terms.tagIds, [id])),
+      );
+    return id;
+  });
+  return toTombstone(row);
+}
