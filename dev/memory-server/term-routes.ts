@@ -43,11 +43,17 @@ function applyOperation(
   operation: TermOperation & WriteInput,
 ): { id: string } {
   const isCreate = operation.action === 'create';
-  const term = isCreate ? undefined : requireFound(findSurvivingTerm(database, operation.id));
+  const target = findSurvivingTerm(database, operation.id);
+  if (operation.action === 'delete' && target?.deleted) {
+    database.requireStore(user, target.storeId);
+    return target;
+  }
+
+  const term = isCreate ? undefined : requireFound(target);
   const { storeId, itemId } = term ?? (operation as CreateTermOperation);
   const store = database.requireStore(user, storeId);
   const card = database.requireCard(user, itemId);
-  if (isCreate && database.terms.has(operation.id)) throw new ProblemError(409, 'id_in_use');
+  if (isCreate && target) throw new ProblemError(409, 'id_in_use');
 
   const expiryDate = 'expiryDate' in operation ? operation.expiryDate : undefined;
   const result = applyTermOperation(operation, {
