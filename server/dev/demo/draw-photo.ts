@@ -1,6 +1,7 @@
+import sharp from 'sharp';
 import { PACKAGE_SHAPES, type PackageShape } from './package-shapes';
 
-const PHOTO_SIZE_PIXELS = 320;
+const PHOTO_SIZE_PIXELS = 256;
 
 const PACKAGE_COLORS = {
   blue: '#3B7FC9',
@@ -21,10 +22,10 @@ const PACKAGE_COLORS = {
 
 export type PackageColor = keyof typeof PACKAGE_COLORS;
 
-/** Returns an SVG illustration of a package on a tint of its color. */
-export function drawPhoto(shape: PackageShape, colorName: PackageColor): Buffer {
+/** Returns a JPEG of a package on a tint of its color, small enough to be its own thumbnail. */
+export function drawPhoto(shape: PackageShape, colorName: PackageColor): Promise<Buffer> {
   const color = PACKAGE_COLORS[colorName];
-  return Buffer.from(`
+  const svg = Buffer.from(`
     <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100"
       width="${PHOTO_SIZE_PIXELS}" height="${PHOTO_SIZE_PIXELS}">
       <rect width="100" height="100" fill="#F1F0EA"/>
@@ -32,4 +33,5 @@ export function drawPhoto(shape: PackageShape, colorName: PackageColor): Buffer 
       <ellipse cx="50" cy="87" rx="30" ry="3" fill="#000" opacity=".1"/>
       ${PACKAGE_SHAPES[shape](color)}
     </svg>`);
+  return sharp(svg).jpeg({ quality: 90, chromaSubsampling: '4:4:4' }).toBuffer();
 }

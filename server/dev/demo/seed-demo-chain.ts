@@ -17,7 +17,6 @@ import {
 } from '../../src/db/schema';
 import { hashPassword } from '../../src/services/auth/passwords';
 import type { ServiceContext } from '../../src/services/context';
-import { encodePhoto } from '../../src/services/media/encode-photo';
 import { getPhotoUrl } from '../../src/services/media/photos';
 import {
   DEMO_CHAIN_NAME,
@@ -30,6 +29,7 @@ import { FAKE_PRODUCTS } from '../fake-product-lookup';
 import { buildDemoCatalog, type DemoCard } from './demo-cards';
 import { buildDemoTerm } from './demo-terms';
 import { drawPhoto, type PackageColor } from './draw-photo';
+import { insertRows } from './insert-rows';
 import type { PackageShape } from './package-shapes';
 import { createRandom } from './random';
 import { HARBOUR_ROUND, MARKET_ROUND, planActiveTerms, planClosedTerms } from './term-plans';
@@ -77,11 +77,10 @@ async function insertPhotos(tx: Transaction, demoCards: DemoCard[]): Promise<(st
     return getPhotoUrl(entry.mediaId);
   });
   const rows = await Promise.all(
-    [...photos.values(), ...FAKE_PRODUCTS].map(async ({ mediaId, photo }) => ({
-      id: mediaId,
-      chainId: STAMP.chainId,
-      ...(await encodePhoto(drawPhoto(...photo))),
-    })),
+    [...photos.values(), ...FAKE_PRODUCTS].map(async ({ mediaId, photo }) => {
+      const image = await drawPhoto(...photo);
+      return { id: mediaId, chainId: STAMP.chainId, image, thumbnail: image };
+    }),
   );
   await tx.insert(media).values(rows);
   return photoUrls;
@@ -131,8 +130,16 @@ async function insertStore(
   };
   const plans = [...round, ...planActiveTerms(random), ...planClosedTerms(random, dailyTermCount)];
   const demoTerms = plans.map((plan) => buildDemoTerm(plan, termContext));
-  await tx.insert(terms).values(demoTerms.map(({ term }) => term));
-  await tx.insert(actionLogs).values(demoTerms.flatMap(({ logs }) => logs));
+  await insertRows(
+    tx,
+    terms,
+    demoTerms.map(({ term }) => term),
+  );
+  await insertRows(
+    tx,
+    actionLogs,
+    demoTerms.flatMap(({ logs }) => logs),
+  );
 }
 
 /** Adds the demo chain, with dates relative to today. Returns false if it already exists. */

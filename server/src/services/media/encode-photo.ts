@@ -22,14 +22,8 @@ function resizeImage(bytes: Buffer, sizePixels: number): Promise<Buffer> {
     .toBuffer();
 }
 
-/** Encodes trusted `bytes` in any format that sharp reads. */
-export async function encodePhoto(bytes: Buffer): Promise<EncodedPhoto> {
-  const image = await resizeImage(bytes, IMAGE_SIZE_PIXELS);
-  return { image, thumbnail: await resizeImage(image, THUMBNAIL_SIZE_PIXELS) };
-}
-
 /** Checks the format and the dimensions in the header before it decodes any pixels. */
-export async function encodeUploadedPhoto(bytes: Buffer): Promise<EncodedPhoto> {
+export async function encodePhoto(bytes: Buffer): Promise<EncodedPhoto> {
   const invalidError = new ProblemError('photo_invalid', 'file is not a valid JPEG, PNG or WebP');
   try {
     const { format, width, height } = await sharp(bytes, { limitInputPixels: false }).metadata();
@@ -37,7 +31,8 @@ export async function encodeUploadedPhoto(bytes: Buffer): Promise<EncodedPhoto> 
     if (width * height > LIMITS.photoPixels) {
       throw new ProblemError('photo_too_large', `file exceeds ${LIMITS.photoPixels} pixels`);
     }
-    return await encodePhoto(bytes);
+    const image = await resizeImage(bytes, IMAGE_SIZE_PIXELS);
+    return { image, thumbnail: await resizeImage(image, THUMBNAIL_SIZE_PIXELS) };
   } catch (error) {
     throw error instanceof ProblemError ? error : invalidError;
   }

@@ -6,7 +6,7 @@ import { requireFound } from '../../problem-error';
 import type { User } from '../../schemas/entities';
 import type { ServiceContext } from '../context';
 import { runOnce } from '../operations';
-import { encodeUploadedPhoto } from './encode-photo';
+import { encodePhoto } from './encode-photo';
 
 export function getPhotoUrl(mediaId: string): string {
   return `/media/${mediaId}`;
@@ -17,7 +17,7 @@ export async function savePhoto(
   user: User,
   { clientOpId, bytes }: { clientOpId: string; bytes: Buffer },
 ): Promise<{ url: string; isCreated: boolean }> {
-  const photo = await encodeUploadedPhoto(bytes);
+  const photo = await encodePhoto(bytes);
   const operation = { user, clientOpId, kind: 'media' };
   const { resultId, isRepeat } = await runOnce(db, operation, async (tx) => {
     const id = randomUUID();
