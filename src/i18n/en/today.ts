@@ -1,1 +1,28 @@
-export const today = {};
+export const today = {
+  progress: '{{doneCount, number}} of {{taskCount, number}} done',
+  removalTab: 'Remove · {{total, number}}',
+  discountTab: 'Discount · {{total, number}}',
+  noSection: 'No section',
+  expiredOn: 'Expired {{date}}',
+  expiresToday: 'Today, {{date}}',
+  expiresOn: 'Expires {{date}}',
+  removeLabel: 'Remove {{title}}, {{date}}',
+  needsPriceTag: 'Needs a price tag',
+  hasPriceTag: 'Price tag on',
+  priceTagApplied: 'Price tag applied',
+  outdatedPriceTag: 'The discount changed. Replace the −{{percent}}% tag.',
+  noRemovals: {
+    title: 'Nothing to remove today',
+    message: 'The shelves are clear. Scan new deliveries to keep them that way.',
+    priceTagsLeft: 'The shelves are clear. Only price tags are left.',
+    openDiscounts: 'Go to price tags',
+    scan: 'Scan a delivery',
+  },
+  noDiscounts: {
+    title: 'Nothing on discount',
+    message: 'Terms move here by themselves when their section’s discount starts.',
+    noRules: 'No section has a discount yet. The chain admin can set one.',
+    noRulesAdmin: 'Give a section a discount, and its terms move here before they expire.',
+    setRules: 'Set discounts',
+  },
+};

@@ -1,1 +1,28 @@
-export const today = {};
+export const today = {
+  progress: 'Сделано {{doneCount, number}} из {{taskCount, number}}',
+  removalTab: 'Снять · {{total, number}}',
+  discountTab: 'Уценить · {{total, number}}',
+  noSection: 'Без отдела',
+  expiredOn: 'Истёк {{date}}',
+  expiresToday: 'Сегодня, {{date}}',
+  expiresOn: 'До {{date}}',
+  removeLabel: 'Снять: {{title}}, {{date}}',
+  needsPriceTag: 'Нужен ценник',
+  hasPriceTag: 'С ценником',
+  priceTagApplied: 'Ценник готов',
+  outdatedPriceTag: 'Скидка изменилась. Замените ценник −{{percent}}%.',
+  noRemovals: {
+    title: 'Сегодня снимать нечего',
+    message: 'На полках порядок. Сканируйте новые поставки, чтобы так было и дальше.',
+    priceTagsLeft: 'На полках порядок. Остались только ценники.',
+    openDiscounts: 'К ценникам',
+    scan: 'Сканировать поставку',
+  },
+  noDiscounts: {
+    title: 'Уценки сейчас нет',
+    message: 'Сроки попадут сюда сами, когда в их отделе начнётся скидка.',
+    noRules: 'Скидки в отделах ещё не заданы. Их настраивает администратор сети.',
+    noRulesAdmin: 'Задайте отделу скидку, и его сроки будут попадать сюда заранее.',
+    setRules: 'Настроить скидки',
+  },
+};

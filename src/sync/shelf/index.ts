@@ -1,4 +1,5 @@
 export { isPriceTagMissing } from './round';
 export { ShelfIndex } from './shelf-index';
 export { COUNTER_FILTERS, countPieces, getDateRange, searchTerms } from './term-list';
+export { compareText } from './sorted-arrays';
 export type * from './types';

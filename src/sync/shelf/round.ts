@@ -1,7 +1,7 @@
 import { needsPriceTag } from '@shelfround/domain';
 import type { Section } from '../../api/types';
 import type { TermIndex } from './term-index';
-import type { DiscountList, ShelfTerm, TermGroup } from './types';
+import type { DiscountList, Round, ShelfTerm, TermGroup } from './types';
 
 export function isPriceTagMissing({ term, section }: ShelfTerm): boolean {
   return needsPriceTag(term, section?.discountPercent ?? 0);
@@ -29,7 +29,7 @@ export function groupBySection(
 }
 
 /** Counts the terms that were a task of today's round and no longer are. */
-export function countDoneTasks(termIndex: TermIndex, discountList: DiscountList): number {
+function countDoneTasks(termIndex: TermIndex, discountList: DiscountList): number {
   const isTaggedToday = ({ term }: ShelfTerm) =>
     termIndex.day.includesInstant(term.discountAppliedAt);
 
@@ -43,4 +43,14 @@ export function countDoneTasks(termIndex: TermIndex, discountList: DiscountList)
     [...termIndex.closedTodayTerms.values()].filter(wasTask).length +
     discountList.hasPriceTag.filter(isTaggedToday).length
   );
+}
+
+export function summarizeRound(termIndex: TermIndex): Round {
+  const discountList = splitByPriceTag(termIndex.openTerms.getTerms('discount'));
+  const toRemoveCount = termIndex.openTerms.getTerms('toRemove').length;
+  const needsPriceTagCount = discountList.needsPriceTag.length;
+  const remainingCount = toRemoveCount + needsPriceTagCount;
+  const doneCount = countDoneTasks(termIndex, discountList);
+  const taskCount = remainingCount + doneCount;
+  return { toRemoveCount, needsPriceTagCount, remainingCount, doneCount, taskCount };
 }

@@ -9,10 +9,12 @@ import type { Card, Section, Tag, Term } from '../../api/types';
 import { createEmitter, type Unsubscribe } from '../../platform/listeners';
 import type { DataChange, SyncData } from '../types';
 import { CardCatalog, scheduleWithTimer, type ScheduleTask } from './card-catalog';
-import { countDoneTasks, groupBySection, splitByPriceTag } from './round';
+import { findClosedTerms } from './closed-terms';
+import { groupBySection, splitByPriceTag, summarizeRound } from './round';
 import { TermIndex } from './term-index';
 import { COUNTER_FILTERS, countTerms, createTermList, filterGroups } from './term-list';
 import type {
+  ClosedTermFilter,
   Counters,
   DayCount,
   DiscountList,
@@ -73,6 +75,10 @@ export class ShelfIndex {
       .sort((left, right) => left.sortOrder - right.sortOrder);
   }
 
+  hasDiscountRules(): boolean {
+    return this.getSections().some(({ discountDays }) => discountDays > 0);
+  }
+
   getTags(): Tag[] {
     return [...this.data.tags.values()].sort((left, right) => left.name.localeCompare(right.name));
   }
@@ -92,6 +98,11 @@ export class ShelfIndex {
   /** In order of expiry date. */
   getOpenTermsOfCard(cardId: string): readonly ShelfTerm[] {
     return this.termIndex.openTerms.getTermsOfCard(cardId);
+  }
+
+  /** The cached closed terms, which cover the last 7 days, in no particular order. */
+  getClosedTerms(filter: ClosedTermFilter): ShelfTerm[] {
+    return findClosedTerms(this.data, filter).flatMap((term) => this.evaluateTerm(term) ?? []);
   }
 
   getTermList(filter: TermFilter, query = ''): TermList {
@@ -129,15 +140,7 @@ export class ShelfIndex {
   }
 
   getRound(): Round {
-    const discountList = this.getDiscountList();
-    const toRemoveCount = this.countOpenTerms({ status: 'to_remove' });
-    const needsPriceTagCount = discountList.needsPriceTag.length;
-    return {
-      toRemoveCount,
-      needsPriceTagCount,
-      remainingCount: toRemoveCount + needsPriceTagCount,
-      doneCount: countDoneTasks(this.termIndex, discountList),
-    };
+    return summarizeRound(this.termIndex);
   }
 
   /** By title, after the cards whose PLU equals `query`. An empty query finds all. */

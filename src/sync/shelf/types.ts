@@ -1,4 +1,4 @@
-import type { IsoDate, TermStatus } from '@shelfround/domain';
+import type { ClosedStatus, IsoDate, TermStatus } from '@shelfround/domain';
 import type { Card, Section, Term } from '../../api/types';
 
 /** A term joined with its card and section, and evaluated for the store's current day. */
@@ -34,6 +34,14 @@ export interface TermFilter {
   period?: ExpiryPeriod;
 }
 
+/** The same conditions as the query of `GET /terms`. */
+export interface ClosedTermFilter extends DateRange {
+  status?: ClosedStatus;
+  itemId?: string;
+  sectionId?: string;
+  tagId?: string;
+}
+
 /** `expiringSoon` and `later` divide the status `active`. */
 export type Urgency = 'toRemove' | 'discount' | 'expiringSoon' | 'later';
 
@@ -67,6 +75,8 @@ export interface Round {
   needsPriceTagCount: number;
   remainingCount: number;
   doneCount: number;
+  /** The sum of `remainingCount` and `doneCount`. */
+  taskCount: number;
 }
 
 export interface DiscountList {

@@ -1,0 +1,84 @@
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  CardSegment,
+  ConnectionBanner,
+  EmptyState,
+  GroupHeader,
+  IconButton,
+  Screen,
+  ScreenHeader,
+  SearchField,
+} from '../../components';
+import { LongList } from '../../components/LongList';
+import { useCurrentUser, useShelfQuery } from '../../context';
+import type { MainScreenProps } from '../../navigation/routes';
+import type { ShelfIndex } from '../../sync/shelf';
+import { ItemRow } from './ItemRow';
+
+export function ItemsScreen({ navigation }: MainScreenProps<'Items'>): ReactElement {
+  const { t } = useTranslation();
+  const isAdmin = useCurrentUser().role === 'admin';
+  const [query, setQuery] = useState('');
+  const cards = useShelfQuery(
+    useCallback((shelf: ShelfIndex) => shelf.searchCards(query), [query]),
+  );
+  const isSearching = query.trim() !== '';
+  const openNewCard = (): void => navigation.navigate('CardEdit');
+
+  const header = (
+    <>
+      <ConnectionBanner />
+      <ScreenHeader title={t('items.title')}>
+        <IconButton icon="add" label={t('items.add')} onPress={openNewCard} />
+      </ScreenHeader>
+      <SearchField label={t('items.search')} value={query} onChangeText={setQuery} />
+      {cards.length > 0 && (
+        <GroupHeader
+          title={t(isSearching ? 'items.found' : 'items.all')}
+          count={cards.length}
+          flush
+        />
+      )}
+    </>
+  );
+
+  const emptyKey = isSearching ? 'noMatch' : 'empty';
+  const emptyState = (
+    <EmptyState
+      icon={isSearching ? 'search-outline' : 'cube-outline'}
+      tone={isSearching ? 'neutral' : 'primary'}
+      title={t(`items.${emptyKey}.title`)}
+      message={t(`items.${emptyKey}.message`)}
+    >
+      <Button label={t('items.create')} onPress={openNewCard} />
+      {isAdmin && !isSearching && (
+        <Button
+          variant="outline"
+          label={t('items.import')}
+          onPress={() => navigation.navigate('CatalogImport')}
+        />
+      )}
+    </EmptyState>
+  );
+
+  return (
+    <Screen header={header} scrollable={false}>
+      <LongList
+        items={cards}
+        scrollKey={query}
+        emptyState={emptyState}
+        keyExtractor={(card) => card.id}
+        renderItem={({ item: card, index }) => (
+          <CardSegment isFirst={index === 0} isLast={index === cards.length - 1}>
+            <ItemRow
+              card={card}
+              onPress={() => navigation.navigate('ItemDetail', { cardId: card.id })}
+            />
+          </CardSegment>
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,20 @@
+import type { TFunction } from 'i18next';
+import type { Tag } from '../../api/types';
+import type { ShelfTerm } from '../../sync/shelf';
+import type { SyncData } from '../../sync/types';
+
+/** Joins the parts that are present, as in `4 pcs · Dairy · Promo`. */
+export function joinDetails(parts: readonly (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function getTermTags(data: SyncData, { term }: ShelfTerm): Tag[] {
+  return term.tagIds.flatMap((tagId) => data.tags.get(tagId) ?? []);
+}
+
+/** Names who closed a closed term, and who added an open one. */
+export function getAuthorText(t: TFunction, data: SyncData, { term }: ShelfTerm): string {
+  const name = data.users.get(term.closedBy ?? term.createdBy)?.displayName;
+  if (name === undefined) return '';
+  return t(term.closedBy ? 'terms.closedBy' : 'terms.addedBy', { name });
+}
