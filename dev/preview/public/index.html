@@ -1,4 +1,6 @@
 <!doctype html>
+<!-- The optional end tags are omitted: Expo's dev server would insert the release entry point there. -->
+<!-- prettier-ignore -->
 <html lang="en">
   <head>
     <meta charset="utf-8" />
@@ -6,9 +8,7 @@
     <title>Shelfround preview</title>
     <link rel="icon" href="data:," />
     <link rel="stylesheet" href="/preview.css" />
+    <script src="/dev/index.bundle?platform=web&dev=true&hot=false" defer></script>
   </head>
   <body>
     <div id="root"></div>
-    <script src="/dev/index.bundle?platform=web&dev=true&hot=false" defer></script>
-  </body>
-</html>
