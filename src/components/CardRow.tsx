@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Card } from '../api/types';
+import { useShelfQuery } from '../context';
+import { CardThumbnail } from './CardThumbnail';
+import { ListRow } from './ListRow';
+
+/** Returns a card's PLU and section, as in `PLU 10432 · Dairy`. */
+export function useCardDetails({ plu, sectionId }: Card): string {
+  const { t } = useTranslation();
+  const section = useShelfQuery((shelf) => shelf.data.sections.get(sectionId));
+  return [plu && t('common.plu', { plu }), section?.name].filter(Boolean).join(' · ');
+}
+
+export function CardRow({ card, onPress }: { card: Card; onPress: () => void }): ReactElement {
+  return (
+    <ListRow
+      title={card.title}
+      subtitle={useCardDetails(card)}
+      leading={<CardThumbnail card={card} />}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  Button,
+  CardSegment,
+  EmptyState,
+  Screen,
+  ScreenHeader,
+  SearchField,
+} from '../../components';
+import { CardRow } from '../../components/CardRow';
+import { useShelfQuery } from '../../context';
+import type { MainScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme';
+
+export function FindItemScreen({ navigation }: MainScreenProps<'FindItem'>): ReactElement {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const cards = useShelfQuery(useCallback((shelf) => shelf.searchCards(query), [query]));
+  const text = query.trim();
+
+  function createItem(): void {
+    navigation.replace('CardEdit', /^\d+$/.test(text) ? { plu: text } : { title: text });
+  }
+
+  return (
+    <Screen
+      scrollable={cards.length === 0}
+      header={
+        <>
+          <ScreenHeader title={t('scan.findItem')} />
+          <SearchField
+            label={t('scan.find.search')}
+            value={query}
+            onChangeText={setQuery}
+            autoFocus
+          />
+        </>
+      }
+      footer={
+        <Button
+          variant={cards.length === 0 ? 'primary' : 'outline'}
+          icon="add"
+          label={t('scan.find.newItem')}
+          onPress={createItem}
+        />
+      }
+    >
+      {cards.length === 0 ? (
+        <EmptyState
+          icon={text ? 'search-outline' : 'cube-outline'}
+          title={t(text ? 'scan.find.noMatchTitle' : 'scan.find.emptyTitle')}
+          message={t(text ? 'scan.find.noMatchMessage' : 'scan.find.emptyMessage')}
+        />
+      ) : (
+        <FlashList
+          data={cards}
+          keyExtractor={(card) => card.id}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.list}
+          renderItem={({ item: card, index }) => (
+            <CardSegment isFirst={index === 0} isLast={index === cards.length - 1}>
+              <CardRow
+                card={card}
+                onPress={() => navigation.replace('TermEntry', { cardId: card.id })}
+              />
+            </CardSegment>
+          )}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ list: { paddingVertical: spacing.md } });
