@@ -8,6 +8,7 @@ import { registerAuthentication } from './plugins/authentication';
 import { registerConnectionDraining } from './plugins/connection-draining';
 import { registerOpenApi } from './plugins/openapi';
 import { registerProblemDetails, sendProblem } from './plugins/problem-details';
+import { RequestLogController } from './plugins/request-logging';
 import { MAX_HUB_MESSAGE_BYTES } from './realtime/protocol';
 import { ROUTE_PLUGINS } from './routes';
 
@@ -38,6 +39,7 @@ export async function buildApp(
 ): Promise<FastifyInstance> {
   const app = Fastify({
     loggerInstance: dependencies.logger as FastifyBaseLogger,
+    logController: new RequestLogController(),
     bodyLimit: MAX_JSON_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     routerOptions: { maxParamLength: MAX_PATH_PARAMETER_LENGTH },

@@ -65,7 +65,7 @@ export class HubConnection {
     this.socket.close();
   }
 
-  private get isOpen(): boolean {
+  get isOpen(): boolean {
     return this.socket.readyState === this.socket.OPEN;
   }
 

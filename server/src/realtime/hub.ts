@@ -16,8 +16,10 @@ import type { ChangeEvent } from '../services/versions';
 import { startChangeListener, type ChangeListener } from './change-listener';
 import { Groups } from './groups';
 import { HubConnection } from './hub-connection';
+import { StoreGroups } from './store-groups';
 
 const LIVENESS_CHECK_INTERVAL_MS = 1000;
+const VERSION_POLL_INTERVAL_MS = 2000;
 const STORE_GROUP_PREFIX = 'store:';
 
 const groupArgumentsSchema = z.tuple([
@@ -36,15 +38,18 @@ function hasSameAccess(before: User, after: User): boolean {
 export class Hub {
   private readonly connections = new Set<HubConnection>();
   private readonly chainGroups = new Groups<HubConnection>();
-  private readonly storeGroups = new Groups<HubConnection>();
+  private readonly storeGroups: StoreGroups;
   private listener?: ChangeListener;
   private livenessTimer?: NodeJS.Timeout;
+  private versionPollTimer?: NodeJS.Timeout;
   private isStopped = false;
 
   constructor(
     private readonly context: ServiceContext,
     private readonly logger: FastifyBaseLogger,
-  ) {}
+  ) {
+    this.storeGroups = new StoreGroups(context.db);
+  }
 
   accept(socket: WebSocket, authentication: Authentication): void {
     if (this.isStopped) return socket.terminate();
@@ -54,8 +59,8 @@ export class Hub {
     this.chainGroups.add(authentication.user.chainId, connection);
     socket.on('close', () => {
       this.connections.delete(connection);
-      this.chainGroups.removeFromAll(connection);
-      this.storeGroups.removeFromAll(connection);
+      this.chainGroups.remove(authentication.user.chainId, connection);
+      this.storeGroups.leaveAll(connection);
     });
 
     this.listener ??= this.startListening();
@@ -67,6 +72,7 @@ export class Hub {
   async stop(): Promise<void> {
     this.isStopped = true;
     clearInterval(this.livenessTimer);
+    clearTimeout(this.versionPollTimer);
     for (const connection of this.connections) connection.close('The server is shutting down');
     await this.listener?.stop();
   }
@@ -75,6 +81,7 @@ export class Hub {
     this.livenessTimer = setInterval(() => {
       for (const connection of this.connections) connection.checkLiveness();
     }, LIVENESS_CHECK_INTERVAL_MS);
+    this.scheduleVersionPoll();
 
     return startChangeListener({
       connection: this.context.db.$client.options,
@@ -82,6 +89,16 @@ export class Hub {
       onChange: (event) => this.signalChange(event),
       onGap: () => this.signalGap(),
     });
+  }
+
+  private scheduleVersionPoll(): void {
+    if (this.isStopped) return;
+    this.versionPollTimer = setTimeout(() => {
+      this.storeGroups
+        .signalMissedVersions()
+        .catch((err: unknown) => this.logger.warn({ err }, 'Polling the store versions failed'))
+        .finally(() => this.scheduleVersionPoll());
+    }, VERSION_POLL_INTERVAL_MS);
   }
 
   private async invoke(
@@ -95,7 +112,7 @@ export class Hub {
 
     try {
       if (target === 'JoinGroup') await this.joinStore(connection, storeId);
-      else this.storeGroups.remove(storeId, connection);
+      else this.storeGroups.leave(storeId, connection);
       return undefined;
     } catch (err) {
       if (err instanceof ProblemError) return err.code;
@@ -108,12 +125,11 @@ export class Hub {
     const { db } = this.context;
     const user = await requireActiveUser(db, connection.authentication.user.id);
     await requireStore(db, user, storeId);
-    // The socket may have closed during the queries.
-    if (this.connections.has(connection)) this.storeGroups.add(storeId, connection);
+    await this.storeGroups.join(storeId, connection);
   }
 
   private signalChange({ type, id, version }: ChangeEvent): void {
-    if (type === 'store') return this.signalStore(id);
+    if (type === 'store') return this.storeGroups.signal(id, version);
 
     const members = [...this.chainGroups.getMembers(id)];
     if (members.length === 0) return;
@@ -121,16 +137,10 @@ export class Hub {
     void this.closeChangedUsers(members, listUsersChangedSince(this.context.db, id, version));
   }
 
-  private signalStore(storeId: string): void {
-    for (const connection of this.storeGroups.getMembers(storeId)) {
-      connection.sendEvent('termChanged', [{ storeId }]);
-    }
-  }
-
   private signalGap(): void {
     const connections = [...this.connections];
     for (const connection of connections) connection.sendEvent('chainChanged', []);
-    for (const storeId of this.storeGroups.getNames()) this.signalStore(storeId);
+    this.storeGroups.signalAll();
     const userIds = connections.map(({ authentication }) => authentication.user.id);
     void this.closeChangedUsers(connections, listUsersById(this.context.db, userIds));
   }

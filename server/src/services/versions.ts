@@ -1,5 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
-import { definePreparedQuery, getOnlyRow, type Transaction } from '../db/database';
+import { definePreparedQuery, getOnlyRow, type Queryable, type Transaction } from '../db/database';
 import { versionCounters } from '../db/schema';
 
 export const CHANGE_CHANNEL = 'shelfround_changes';
@@ -39,6 +39,16 @@ export async function createVersionCounter(
  */
 export async function incrementVersion(tx: Transaction, scope: VersionScope): Promise<number> {
   return getOnlyRow(await getIncrementQuery(tx).execute({ scopeId: scope.id })).version;
+}
+
+export function listVersions(
+  db: Queryable,
+  scopeIds: string[],
+): Promise<{ scopeId: string; version: number }[]> {
+  return db
+    .select()
+    .from(versionCounters)
+    .where(sql`${versionCounters.scopeId} = any(${sql.param(scopeIds)})`);
 }
 
 /** Signals the phones of the scope when the transaction commits. */

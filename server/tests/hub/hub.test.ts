@@ -4,7 +4,7 @@ import { runTransaction } from '../../src/db/database';
 import { users } from '../../src/db/schema';
 import { LISTENER_APPLICATION_NAME } from '../../src/realtime/change-listener';
 import { ACCESS_TOKEN_LIFETIME_MS } from '../../src/services/auth/sessions';
-import { writeVersioned } from '../../src/services/versions';
+import { incrementVersion, writeVersioned } from '../../src/services/versions';
 import { createChainFixture, useTestApp, type ChainFixture } from '../support';
 import { connectHubClient, type HubClient } from '../support/hub-client';
 
@@ -62,6 +62,16 @@ describe('the hub', () => {
     await chain.addCard();
 
     await expect.poll(() => events, POLL_OPTIONS).toEqual(['chainChanged']);
+  });
+
+  it('sends termChanged for a commit whose notification was lost', async () => {
+    const { events } = await connectWorker();
+
+    await runTransaction(testApp.db, (tx) =>
+      incrementVersion(tx, { type: 'store', id: chain.storeId }),
+    );
+
+    await expect.poll(() => events, POLL_OPTIONS).toEqual(['termChanged']);
   });
 
   it('stops sending termChanged after LeaveGroup', async () => {

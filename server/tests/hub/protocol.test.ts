@@ -88,9 +88,9 @@ describe('the hub protocol', () => {
   });
 
   it('keeps the access token out of the log', async () => {
-    await openSocket();
+    await testApp.app.inject({ url: '/hub?access_token=refused-token' });
 
     expect(testApp.logLines.join()).toContain('/hub');
-    expect(testApp.logLines.join()).not.toContain(chain.worker.getAccessToken());
+    expect(testApp.logLines.join()).not.toContain('refused-token');
   });
 });

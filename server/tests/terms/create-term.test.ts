@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { actionLogs, cards, sections, stores, tags, terms, users } from '../../src/db/schema';
+import { CHANGE_CHANNEL } from '../../src/services/versions';
 import {
   createChainFixture,
   getProblem,
@@ -220,4 +221,18 @@ describe('concurrent POST /terms', () => {
 
     expect(await listTerms()).toMatchObject([{ quantity: 80 }]);
   });
+});
+
+it('notifies every process of each committed version', async () => {
+  const listener = await testApp.db.$client.connect();
+  onTestFinished(() => listener.release(true));
+  const versions: number[] = [];
+  listener.on('notification', ({ payload }) => versions.push(JSON.parse(payload!).version));
+  await listener.query(`listen ${CHANGE_CHANNEL}`);
+
+  const created = await Promise.all(Array.from({ length: 8 }, () => chain.createTerm()));
+
+  await expect
+    .poll(() => new Set(versions))
+    .toEqual(new Set(created.map(({ version }) => version)));
 });

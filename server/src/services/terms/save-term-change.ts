@@ -1,7 +1,6 @@
 import type { TermOperation, TermRecord } from '@shelfround/domain';
 import type { Database, Transaction } from '../../db/database';
 import type { User } from '../../schemas/entities';
-import { CHANGE_CHANNEL, type ChangeEvent } from '../versions';
 
 export const TERM_OPERATION_KIND = 'term';
 
@@ -53,21 +52,18 @@ const SAVE_STATEMENT = `
   ), log_entry as (
     insert into action_logs (chain_id, store_id, user_id, term_id, action, quantity, at)
     select chain_id, $1, $5, $6, $7, $8, $9 from counter
-  ), operation_record as (
-    insert into operations (chain_id, user_id, client_op_id, kind, result_id)
-    select chain_id, $5, $10, '${TERM_OPERATION_KIND}', $6 from counter
   )
-  select pg_notify('${CHANGE_CHANNEL}', $11) from counter`;
+  insert into operations (chain_id, user_id, client_op_id, kind, result_id)
+  select chain_id, $5, $10, '${TERM_OPERATION_KIND}', $6 from counter`;
 
 /**
- * Writes the terms, the log entry, the operation record and the notification at `baseVersion + 1`.
+ * Writes the terms, the log entry and the operation record at `baseVersion + 1`.
  * Returns false, having written nothing, if the store's version has moved or the card is deleted.
  */
 export async function saveTermChange(
   db: Database | Transaction,
   { user, operation, baseVersion, result, affectedQuantity, rows }: TermChangeSet,
 ): Promise<boolean> {
-  const event: ChangeEvent = { type: 'store', id: result.storeId, version: baseVersion + 1 };
   const { rowCount } = await db.$client.query({
     name: 'save_term_change',
     text: SAVE_STATEMENT,
@@ -82,7 +78,6 @@ export async function saveTermChange(
       affectedQuantity,
       operation.occurredAt,
       operation.clientOpId,
-      JSON.stringify(event),
     ],
   });
   return rowCount === 1;

@@ -15,6 +15,7 @@ import { toTerm } from '../entities';
 import { findOperationResult } from '../operations';
 import { incrementVersion } from '../versions';
 import { requireSurvivingTerm } from './find-term';
+import { notifyTermChange } from './notify-term-change';
 import { readTermState, type TermState, type TermStateKey } from './read-term-state';
 import { saveTermChange, TERM_OPERATION_KIND, type SavedTerm } from './save-term-change';
 
@@ -149,17 +150,21 @@ async function attemptWrite(
     : undefined;
 }
 
-/**
- * Applies a term operation exactly once. The first attempt takes no lock before its write, which
- * needs two round trips. If another writer came between them, the second locks the counter first.
- */
-export async function writeTerm(db: Database, write: TermWrite): Promise<TermWriteResult> {
-  const result = await attemptWrite(db, write);
-  if (result) return result;
-
+function writeUnderLock(db: Database, write: TermWrite): Promise<TermWriteResult> {
   return runTransaction(db, async (tx) => {
     await incrementVersion(tx, { type: 'store', id: write.storeId });
     // With the counter locked, only the deletion of the card can prevent the write.
     return requireFound(await attemptWrite(tx, write), `Card ${write.itemId}`);
   });
+}
+
+/**
+ * Applies a term operation exactly once. The first attempt reads without a lock, and so needs only
+ * two round trips. If another writer came between them, the second locks the counter first.
+ */
+export async function writeTerm(db: Database, write: TermWrite): Promise<TermWriteResult> {
+  const result = (await attemptWrite(db, write)) ?? (await writeUnderLock(db, write));
+  const { storeId, version } = result.term;
+  if (!result.isRepeat) await notifyTermChange(db, { type: 'store', id: storeId, version });
+  return result;
 }
