@@ -63,6 +63,12 @@ describe('CSV forms', () => {
     expect(rows.map((row) => row.rowNumber)).toEqual([4, 6]);
   });
 
+  it('reports a header that is repeated after a page break', async () => {
+    const { rowErrors } = await parseText(CLEAN_CSV + CLEAN_CSV);
+
+    expect(rowErrors).toEqual([{ rowNumber: 3, code: 'not_an_item', value: 'Title' }]);
+  });
+
   it('reports a row whose cells an unquoted comma has shifted', async () => {
     const { rowErrors } = await parseText('Title,PLU\nMilk 3,2%,42');
 

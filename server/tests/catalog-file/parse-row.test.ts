@@ -32,6 +32,9 @@ describe('valid cells', () => {
     ['shelfLifeDays', '14 days', 14],
     ['shelfLifeDays', '14 сут.', 14],
     ['shelfLifeDays', '14,0', 14],
+    ['shelfLifeDays', '1,095', 1095],
+    ['shelfLifeDays', '1 000', 1000],
+    ['shelfLifeDays', '１４', 14],
     ['shelfLifeDays', '0', null],
   ])('reads the %s %j as %j', (field, cell, expected) => {
     expect(parseCell(field, cell)).toMatchObject({ row: { [field]: expected }, warnings: [] });
@@ -41,6 +44,7 @@ describe('valid cells', () => {
 describe('row errors', () => {
   it.each<[CatalogField, string, string]>([
     ['title', ' ', 'title_missing'],
+    ['title', 'Total:', 'not_an_item'],
     ['barcode', '4.60703E+12', 'barcode_scientific_notation'],
     ['barcode', '4,60703E+12', 'barcode_scientific_notation'],
     ['barcode', '4600000000017, 4600000000024', 'barcode_multiple'],

@@ -7,6 +7,7 @@ import { readCatalog } from '../catalog-file/read-catalog';
 import type { Catalog, RowError, RowWarning } from '../catalog-file/types';
 import type { ServiceContext } from '../context';
 import { writeOnce } from '../operations';
+import { enqueueRecomputation } from '../recomputation/enqueue-recomputation';
 import { applyImport } from './apply-import';
 import { planImport, type ImportPlan } from './plan-import';
 
@@ -84,6 +85,7 @@ export async function importCards(
     async (tx, version) => {
       const plan = await planForChain(tx, chainId, catalog);
       await applyImport(tx, plan, { chainId, userId: user.id, version, now: context.clock() });
+      if (plan.hasMovedCards) await enqueueRecomputation(tx, { chainId });
       return { resultId: chainId, summary: summarizeImport(catalog, plan) };
     },
   );

@@ -13,6 +13,9 @@ const PLACEHOLDER_PATTERN = /^([-–—]+|#?n\/a|#н\/д|null|\\N)$/i;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d+([.,]\d+)?e\+?\d{1,2}$/i;
 const BARCODE_LIST_PATTERN = /^\d{8,}\s*[\s,;|/]\s*\d{8,}/;
 const GROUPED_DIGITS_PATTERN = /^(\d{1,3}([,.'’]\d{3}){2,}|\d+( \d+)+)$/;
+// 1,095 can only be thousands of days, but 1.000 and 1.500 may be decimals and stay invalid.
+const THOUSANDS_SEPARATOR_PATTERN = /(?<=^\d)( (?=\d{3})|[.,](?=\d{3})(?!\d00))/;
+const TOTAL_PATTERN = /^((grand |sub)?totals?|итого|всего|summe|gesamt) ?:?$/i;
 const DAY_COUNT_PATTERN =
   /^(\d+)(?:[.,]0{1,2})? ?(?:d|days?|д|дн|день|дня|дней|сут|сутки|суток|tage?|j|jours?|d[ií]as?)?\.?$/i;
 
@@ -27,9 +30,9 @@ function cleanText(cell: string): string {
     .normalize();
 }
 
-/** Removes what spreadsheets add to a code: `'0042`, `="0042"` and `42.0`. */
+/** Converts full-width digits, and unwraps `'0042`, `="0042"` and `42.0`. */
 function cleanCode(text: string): string {
-  return text.replace(/^(?:'(\d+)|="(.*)"|(\d+)[.,]0{1,2})$/, '$1$2$3');
+  return text.normalize('NFKC').replace(/^(?:'(\d+)|="(.*)"|(\d+)[.,]0{1,2})$/, '$1$2$3');
 }
 
 function cleanBarcode(text: string): string {
@@ -43,7 +46,9 @@ function cleanBarcode(text: string): string {
 /** Returns 0 for an empty cell, which is also what tills export for "none", and NaN if invalid. */
 function parseDayCount(text: string): number {
   if (text === '') return 0;
-  const dayCount = Number(DAY_COUNT_PATTERN.exec(text)?.[1]);
+  const dayCount = Number(
+    DAY_COUNT_PATTERN.exec(text.normalize('NFKC').replace(THOUSANDS_SEPARATOR_PATTERN, ''))?.[1],
+  );
   return dayCount <= LIMITS.shelfLifeAmount.max ? dayCount : NaN;
 }
 
@@ -72,9 +77,12 @@ export function parseRow({ rowNumber, cells }: TableRow, header: Header): Parsed
   const shelfLifeDays = parseDayCount(shelfLife);
   // An unquoted delimiter inside a cell shifts the following cells into the wrong columns.
   const extraText = cleanText(cells.slice(header.cells.length).join(' '));
+  const isRepeatedHeader = header.cells.every((cell, index) => cell === cells[index]);
+  const isTotal = !barcode && TOTAL_PATTERN.test(fullTitle);
 
   if (extraText) return createError('too_many_cells', extraText);
   if (!fullTitle) return createError('title_missing', barcode || plu);
+  if (isRepeatedHeader || isTotal) return createError('not_an_item', fullTitle);
   if (SCIENTIFIC_NOTATION_PATTERN.test(barcode)) {
     return createError('barcode_scientific_notation', barcode);
   }

@@ -5,6 +5,7 @@ export type CatalogField = (typeof CATALOG_FIELDS)[number];
 export const ROW_ERROR_CODES = [
   'title_missing',
   'too_many_cells',
+  'not_an_item',
   'barcode_scientific_notation',
   'barcode_multiple',
   'barcode_too_long',

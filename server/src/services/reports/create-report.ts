@@ -18,7 +18,7 @@ export interface ReportParameters extends Period {
   language: Language;
 }
 
-const SHEET_FACTORIES = {
+export const SHEET_FACTORIES = {
   expiring: createExpiringSheets,
   employee: createEmployeeSheets,
   write_off: createWriteOffSheets,

@@ -1,7 +1,10 @@
+import { lte } from 'drizzle-orm';
 import { runTransaction } from '../../db/database';
 import { storeSubscriptions } from '../../db/schema';
 import { ENTITLEMENTS } from './receipt-verifier';
 import { matchSubscription, savePurchase, type SubscriptionContext } from './save-purchase';
+
+const RECHECK_INTERVAL_MS = 24 * 3_600_000;
 
 type SubscriptionRow = typeof storeSubscriptions.$inferSelect;
 
@@ -30,13 +33,15 @@ async function recheckSubscription(
 }
 
 /**
- * Asks the stores about every recorded purchase, ended ones included, since those can be renewed
- * outside the app. A purchase whose store does not answer keeps its state until the next run.
+ * Asks the stores about every purchase last checked a day ago, ended ones included, since those can
+ * be renewed outside the app. A purchase whose store does not answer keeps its state and stays due.
  */
 export async function recheckSubscriptions(context: SubscriptionContext): Promise<void> {
+  const dueBefore = new Date(context.clock().getTime() - RECHECK_INTERVAL_MS);
   const rows = await context.db
     .select()
     .from(storeSubscriptions)
+    .where(lte(storeSubscriptions.checkedAt, dueBefore))
     .orderBy(storeSubscriptions.checkedAt);
   for (const row of rows) {
     await recheckSubscription(context, row).catch((error: unknown) => {
