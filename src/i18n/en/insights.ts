@@ -1,1 +1,39 @@
-export const insights = {};
+export const insights = {
+  title: 'Insights',
+  export: 'Export write-offs',
+  wholeChain: 'Whole chain',
+  lastWeeks_one: 'Last {{count, number}} week',
+  lastWeeks_other: 'Last {{count, number}} weeks',
+  writtenOff: 'Written off',
+  pieceUnit_one: 'pc',
+  pieceUnit_other: 'pcs',
+  trend: {
+    fewer: '{{percent, number}}% fewer',
+    more: '{{percent, number}}% more',
+    same: 'no change',
+  },
+  soldOnDiscount: 'Sold on discount',
+  ofDiscounted: 'of discounted terms',
+  noDiscounts: 'no discounted terms',
+  chart: {
+    title: 'Pieces written off by week',
+    week: 'Week of {{date}}: {{quantity, number}}, against {{previousQuantity, number}} in the previous period',
+    current: 'This period',
+    previous_one: 'The {{count, number}} week before',
+    previous_other: 'The {{count, number}} weeks before',
+  },
+  topItems: 'Written off most',
+  times_one: '{{count, number}} time',
+  times_other: '{{count, number}} times',
+  showMore: 'Show more',
+  topSections: 'By section',
+  late: {
+    group: 'Missed on the round',
+    title: 'Removed after expiry',
+    ofRemoved_one: 'of {{count, number}} removed term',
+    ofRemoved_other: 'of {{count, number}} removed terms',
+  },
+  emptyTitle: 'Nothing written off',
+  emptyMessage:
+    'Charts appear once staff remove or discount goods on their round. You can also pick a longer period.',
+};

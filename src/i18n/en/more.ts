@@ -1,1 +1,20 @@
-export const more = {};
+export const more = {
+  items: 'Items',
+  tags: 'Tags',
+  cardCount_one: '{{count, number}} item card',
+  cardCount_other: '{{count, number}} item cards',
+  noTags: 'No tags yet',
+  moreTags: '{{names}} and {{total, number}} more',
+  insightsHint: 'Write-offs and discounts',
+  reportsHint: 'Export to Excel',
+  chainGroup: 'Chain',
+  staffHint: 'Accounts and roles',
+  userCount_one: '{{count, number}} person',
+  userCount_other: '{{count, number}} people',
+  sectionCount_one: '{{count, number}} section',
+  sectionCount_other: '{{count, number}} sections',
+  importHint: 'From your till system’s export',
+  phoneGroup: 'This phone',
+  settingsHint: 'Reminder, theme, language, account',
+  unsentCount: 'Not sent yet: {{total, number}}',
+};

@@ -1,1 +1,21 @@
-export const stores = {};
+export const stores = {
+  title: 'Stores',
+  store: 'Store',
+  count_one: '{{count, number}} store',
+  count_other: '{{count, number}} stores',
+  search: 'Search stores',
+  noMatch: 'No store found',
+  noMatchHint: 'Try part of its name.',
+  add: 'Add store',
+  new: 'New store',
+  edit: 'Edit store',
+  name: 'Store name',
+  saved: '{{name}} saved',
+  removal: {
+    label: 'When to remove goods',
+    days: 'Days before expiry',
+    onExpiry: 'Remove on the expiry date',
+    beforeExpiry_one: 'Remove {{count, number}} day before expiry',
+    beforeExpiry_other: 'Remove {{count, number}} days before expiry',
+  },
+};

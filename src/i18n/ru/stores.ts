@@ -1,1 +1,25 @@
-export const stores = {};
+export const stores = {
+  title: 'Магазины',
+  store: 'Магазин',
+  count_one: '{{count, number}} магазин',
+  count_few: '{{count, number}} магазина',
+  count_many: '{{count, number}} магазинов',
+  count_other: '{{count, number}} магазина',
+  search: 'Поиск магазина',
+  noMatch: 'Магазин не найден',
+  noMatchHint: 'Введите часть названия.',
+  add: 'Добавить магазин',
+  new: 'Новый магазин',
+  edit: 'Магазин',
+  name: 'Название магазина',
+  saved: 'Сохранено: {{name}}',
+  removal: {
+    label: 'Когда снимать товар',
+    days: 'Дней до конца срока',
+    onExpiry: 'Снимать в последний день срока',
+    beforeExpiry_one: 'Снимать за {{count, number}} день до конца срока',
+    beforeExpiry_few: 'Снимать за {{count, number}} дня до конца срока',
+    beforeExpiry_many: 'Снимать за {{count, number}} дней до конца срока',
+    beforeExpiry_other: 'Снимать за {{count, number}} дня до конца срока',
+  },
+};

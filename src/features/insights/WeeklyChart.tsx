@@ -1,0 +1,117 @@
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { AppText, Card } from '../../components';
+import { useFormatter } from '../../i18n/use-formatter';
+import { createThemedStyles, spacing } from '../../theme';
+import type { Statistics } from './statistics';
+
+const MAX_BAR_HEIGHT = 84;
+const MIN_BAR_HEIGHT = 3;
+const MIN_COLUMN_WIDTH = 48;
+
+/** Each week's bar, beside that of the same week of the previous period. It scrolls when long. */
+export function WeeklyChart({ weeks }: Pick<Statistics, 'weeks'>): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatNumber, formatShortDate } = useFormatter();
+  const scrollView = useRef<ScrollView>(null);
+  const maxQuantity = Math.max(
+    1,
+    ...weeks.flatMap((week) => [week.quantity, week.previousQuantity]),
+  );
+  const getBarSize = (quantity: number) => ({
+    height: Math.max(MIN_BAR_HEIGHT, (quantity / maxQuantity) * MAX_BAR_HEIGHT),
+  });
+
+  return (
+    <Card style={styles.card}>
+      <AppText role="heading" variant="bodyStrong">
+        {t('insights.chart.title')}
+      </AppText>
+      <ScrollView
+        ref={scrollView}
+        horizontal
+        style={styles.scrollView}
+        contentContainerStyle={styles.columns}
+        onContentSizeChange={() => scrollView.current?.scrollToEnd({ animated: false })}
+      >
+        {weeks.map(({ startDate, quantity, previousQuantity }, index) => {
+          // Passing the date as its own reference omits the year.
+          const date = formatShortDate(startDate, startDate);
+          const isLatest = index === weeks.length - 1;
+          return (
+            <View
+              key={startDate}
+              accessible
+              role="img"
+              aria-label={t('insights.chart.week', { date, quantity, previousQuantity })}
+              style={styles.column}
+            >
+              <View style={styles.bars}>
+                <View style={[styles.previousBar, getBarSize(previousQuantity)]} />
+                <View style={styles.labeledBar}>
+                  <AppText variant="label" align="center" numberOfLines={1}>
+                    {formatNumber(quantity)}
+                  </AppText>
+                  <View style={[styles.bar, isLatest && styles.latestBar, getBarSize(quantity)]} />
+                </View>
+              </View>
+              <AppText
+                variant="caption"
+                color="textSecondary"
+                align="center"
+                numberOfLines={1}
+                style={styles.date}
+              >
+                {date}
+              </AppText>
+            </View>
+          );
+        })}
+      </ScrollView>
+      <View aria-hidden style={styles.legend}>
+        <View style={styles.legendEntry}>
+          <View style={[styles.bar, styles.swatch]} />
+          <AppText variant="caption" color="textSecondary">
+            {t('insights.chart.current')}
+          </AppText>
+        </View>
+        <View style={styles.legendEntry}>
+          <View style={[styles.previousBar, styles.swatch]} />
+          <AppText variant="caption" color="textSecondary">
+            {t('insights.chart.previous', { count: weeks.length })}
+          </AppText>
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { gap: spacing.md },
+  scrollView: { marginHorizontal: -spacing.xs },
+  columns: { flexGrow: 1 },
+  column: {
+    flexGrow: 1,
+    minWidth: MIN_COLUMN_WIDTH,
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
+  },
+  bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
+  labeledBar: { flexGrow: 1, gap: spacing.xs },
+  bar: { borderRadius: 7, backgroundColor: colors.textSecondary },
+  latestBar: { backgroundColor: colors.primary },
+  previousBar: {
+    width: 9,
+    borderRadius: 4,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.track,
+  },
+  date: { fontSize: 11 },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
+  legendEntry: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  swatch: { width: 10, height: 10, borderRadius: 3 },
+}));

@@ -1,0 +1,86 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Section } from '../../api/types';
+import { AppText, IconButton, OptionSheet, RowGroup, Touchable } from '../../components';
+import { ServerFormScreen } from '../../components/ServerFormScreen';
+import { createThemedStyles, radius, spacing } from '../../theme';
+import { useSectionOrder } from './use-section-order';
+
+export function SectionOrderScreen(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { sections, moveSection, submission } = useSectionOrder();
+  const [movedSection, setMovedSection] = useState<Section | null>(null);
+
+  return (
+    <ServerFormScreen title={t('sections.order.title')} submission={submission}>
+      <AppText variant="caption" color="textSecondary">
+        {t('sections.order.intro')}
+      </AppText>
+      <RowGroup>
+        {sections.map((section, index) => {
+          const { id, name } = section;
+          return (
+            <View key={id} style={styles.row}>
+              <Touchable
+                aria-label={t('sections.order.position', { name, position: index + 1 })}
+                onPress={() => setMovedSection(section)}
+                style={styles.label}
+              >
+                <View style={styles.position}>
+                  <AppText variant="captionStrong" color="primary">
+                    {index + 1}
+                  </AppText>
+                </View>
+                <AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
+                  {name}
+                </AppText>
+              </Touchable>
+              <IconButton
+                variant="plain"
+                icon="arrow-up"
+                label={t('sections.order.moveUp', { name })}
+                disabled={index === 0}
+                onPress={() => moveSection(id, index - 1)}
+              />
+              <IconButton
+                variant="plain"
+                icon="arrow-down"
+                label={t('sections.order.moveDown', { name })}
+                disabled={index === sections.length - 1}
+                onPress={() => moveSection(id, index + 1)}
+              />
+            </View>
+          );
+        })}
+      </RowGroup>
+      {movedSection && (
+        <OptionSheet
+          title={t('sections.order.moveTo', { name: movedSection.name })}
+          options={sections.map(({ name }, index) => ({
+            value: index,
+            label: `${index + 1} · ${name}`,
+          }))}
+          value={sections.indexOf(movedSection)}
+          onSelect={(index) => moveSection(movedSection.id, index)}
+          onClose={() => setMovedSection(null)}
+        />
+      )}
+    </ServerFormScreen>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs, paddingLeft: spacing.md },
+  label: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  position: {
+    minWidth: 32,
+    minHeight: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.primaryContainer,
+  },
+  name: { flex: 1 },
+}));

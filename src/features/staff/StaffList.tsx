@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { User } from '../../api/types';
+import { Badge, CardSegment, EmptyState, GroupHeader, ListRow, Thumbnail } from '../../components';
+import { LongList } from '../../components/LongList';
+import { useCurrentUser } from '../../context';
+import { useStores } from '../stores/use-stores';
+import { getStaffRows, groupStaff, type StaffListRow } from './staff-list';
+
+const TONES_BY_ROLE = { admin: 'primary', manager: 'info', worker: 'neutral' } as const;
+
+interface StaffListProps {
+  users: readonly User[];
+  query: string;
+}
+
+export function StaffList({ users, query }: StaffListProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const currentUser = useCurrentUser();
+  const stores = useStores();
+  const groups = useMemo(() => groupStaff(users, stores), [users, stores]);
+  const rows = useMemo(() => getStaffRows(groups, query), [groups, query]);
+
+  function renderRow(row: StaffListRow): ReactElement {
+    if (row.type === 'header') {
+      return <GroupHeader title={row.store?.name ?? t('staff.wholeChain')} count={row.userCount} />;
+    }
+    const { user } = row;
+    const name = user.displayName;
+    return (
+      <CardSegment isFirst={row.isFirst} isLast={row.isLast}>
+        <ListRow
+          leading={<Thumbnail name={name} shape="circle" size={40} />}
+          title={user.id === currentUser.id ? t('staff.ownName', { name }) : name}
+          subtitle={user.email}
+          trailing={
+            <Badge label={t(`staff.roles.${user.role}.short`)} tone={TONES_BY_ROLE[user.role]} />
+          }
+          onPress={() => navigation.navigate('StaffEdit', { user })}
+        />
+      </CardSegment>
+    );
+  }
+
+  return (
+    <LongList
+      items={rows}
+      scrollKey={query}
+      emptyState={
+        <EmptyState
+          icon="search-outline"
+          title={t('staff.noMatch')}
+          message={t('staff.noMatchHint')}
+        />
+      }
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.type}
+      renderItem={({ item }) => renderRow(item)}
+      ListFooterComponent={
+        users.length === 1 ? (
+          <EmptyState
+            icon="people-outline"
+            title={t('staff.emptyTitle')}
+            message={t('staff.emptyMessage')}
+          />
+        ) : null
+      }
+    />
+  );
+}
