@@ -21,7 +21,7 @@ module.exports = {
         '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src',
       },
       transformIgnorePatterns: [
-        '/node_modules/(?!(@?react-native|@react-navigation|@?expo|@shopify|@formatjs|standard-navigation|uuid))',
+        '/node_modules/(?!(@?react-native|@react-navigation|@?expo|@notifee|@shopify|@formatjs|standard-navigation|uuid))',
       ],
     },
   ],

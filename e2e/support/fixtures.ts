@@ -37,6 +37,8 @@ export const test = base.extend<Fixtures>({
     const uncaughtErrors: Error[] = [];
     await use(async (login, options) => {
       const context = await browser.newContext(options);
+      // Metro's Fast Refresh would reload the page when a file changes during a test.
+      await context.routeWebSocket(/\/(hot|message)$/, () => {});
       const page = await context.newPage();
       pages.push(page);
       page.on('pageerror', (error) => uncaughtErrors.push(error));

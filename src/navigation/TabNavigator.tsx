@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { MoreScreen } from '../features/more/MoreScreen';
 import { useDailyReminder } from '../features/settings/use-daily-reminder';
+import { usePurchaseRecovery } from '../features/subscription/use-purchases';
 import { TermsScreen } from '../features/terms/TermsScreen';
 import { TodayScreen } from '../features/today/TodayScreen';
 import type { TabParamList } from './routes';
@@ -12,6 +13,7 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
   useDailyReminder();
+  usePurchaseRecovery();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
