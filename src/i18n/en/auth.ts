@@ -4,7 +4,7 @@ export const auth = {
   password: 'Password',
   signIn: 'Sign in',
   sessionExpired: 'You were signed out. Sign in again to send any changes left on this phone.',
-  staffHint: 'No account, or forgot your password? Ask your chain admin.',
+  staffHint: 'No account, or forgot your password?\nAsk your chain admin.',
   ownerPrompt: 'Own a store or a chain?',
   createChain: 'Create chain',
   createChainIntro: 'Free for one store and five people. You can add your staff next.',
