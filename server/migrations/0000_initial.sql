@@ -242,7 +242,5 @@ CREATE INDEX "tags_sync_index" ON "tags" USING btree ("store_id","version","id")
 CREATE UNIQUE INDEX "terms_open_key" ON "terms" USING btree ("store_id","item_id","expiry_date") WHERE "terms"."closed_at" is null and "terms"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX "terms_open_expiry_index" ON "terms" USING btree ("store_id","expiry_date","id") WHERE "terms"."closed_at" is null and "terms"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX "terms_closed_index" ON "terms" USING btree ("store_id","closed_at","id") WHERE "terms"."closed_at" is not null;--> statement-breakpoint
-CREATE INDEX "terms_closed_expiry_index" ON "terms" USING btree ("store_id","expiry_date") WHERE "terms"."closed_at" is not null;--> statement-breakpoint
-CREATE INDEX "terms_closed_tags_index" ON "terms" USING gin ("tag_ids") WHERE "terms"."closed_at" is not null;--> statement-breakpoint
 CREATE INDEX "terms_sync_index" ON "terms" USING btree ("store_id","version","id");--> statement-breakpoint
 CREATE INDEX "terms_item_index" ON "terms" USING btree ("item_id");

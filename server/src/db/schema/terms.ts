@@ -78,15 +78,14 @@ export const terms = pgTable(
   },
   (table) => {
     const isOpen = sql`${table.closedAt} is null and ${table.deletedAt} is null`;
-    const isClosed = sql`${table.closedAt} is not null`;
     return [
       unique('terms_store_id_key').on(table.storeId, table.id),
       unique('terms_client_op_id_key').on(table.createdBy, table.clientOpId),
       uniqueIndex('terms_open_key').on(table.storeId, table.itemId, table.expiryDate).where(isOpen),
       index('terms_open_expiry_index').on(table.storeId, table.expiryDate, table.id).where(isOpen),
-      index('terms_closed_index').on(table.storeId, table.closedAt, table.id).where(isClosed),
-      index('terms_closed_expiry_index').on(table.storeId, table.expiryDate).where(isClosed),
-      index('terms_closed_tags_index').using('gin', table.tagIds).where(isClosed),
+      index('terms_closed_index')
+        .on(table.storeId, table.closedAt, table.id)
+        .where(sql`${table.closedAt} is not null`),
       index('terms_sync_index').on(table.storeId, table.version, table.id),
       index('terms_item_index').on(table.itemId),
       referenceWithinChain('terms_store_fkey', [table.chainId, table.storeId], stores),
