@@ -8,7 +8,7 @@
     <title>Shelfround preview</title>
     <link rel="icon" href="data:," />
     <link rel="stylesheet" href="/preview.css" />
-    <script src="/dev/index.bundle?platform=web&dev=true&hot=false" defer></script>
+    <script src="/dev/index.bundle?platform=web&dev=true" defer></script>
   </head>
   <body>
     <div id="root"></div>
