@@ -61,7 +61,7 @@ export class FaultyNetwork {
         return new Response('<h1>Wi-Fi</h1>', { headers: { 'content-type': 'text/html' } });
       case 'serverError':
         await send();
-        return Response.json({ title: 'Failure', code: 'internal_error' }, { status: 500 });
+        return new Response('{"title":"Failure","code":"internal_error"}', { status: 500 });
     }
   };
 
@@ -92,15 +92,16 @@ export class FaultyNetwork {
 
   /** A request that has left the phone reaches the server even if the phone aborts it. */
   private async forward(url: string, { signal, ...init }: RequestInit): Promise<Response> {
-    const headers = new Headers(init.headers);
-    const authorization = headers.get('authorization');
+    const headers = { ...init.headers } as Record<string, string>;
+    const { authorization } = headers;
     if (authorization) this.seenAuthorizations.add(authorization);
     if (this.expiredAuthorizations.has(authorization ?? ''))
-      headers.set('authorization', 'Bearer expired');
+      headers.authorization = 'Bearer expired';
 
     this.requestCount += 1;
     const response = await this.fetchServer(url, { ...init, headers });
     if (response.status >= 500) this.serverErrors.push(`${init.method} ${new URL(url).pathname}`);
-    return new Response((await response.text()) || null, response);
+    const body = (await response.text()) || null;
+    return new Response(body, { status: response.status, headers: [...response.headers] });
   }
 }

@@ -1,5 +1,7 @@
 import { parseArgs } from 'node:util';
 import { Pool } from 'pg';
+import type { Fetch } from '../../src/api/types';
+import { installPhoneFetch } from '../support/phone-fetch';
 import { startRealServer } from '../support/real-server';
 import { runSeed, type SeedResult } from './run-seed';
 
@@ -26,11 +28,14 @@ async function runSimulation(): Promise<void> {
 
   const server = await startRealServer();
   const pool = new Pool({ connectionString: server.databaseUrl, max: concurrency });
+  const fetchText = installPhoneFetch();
+  const fetchAny: Fetch = (url, init) =>
+    (init.body instanceof FormData ? fetch : fetchText)(url, init);
   const results: SeedResult[] = [];
 
   async function runRemainingSeeds(): Promise<void> {
     for (let seed = seeds.shift(); seed !== undefined; seed = seeds.shift()) {
-      const result = await runSeed({ serverUrl: server.url, pool }, seed);
+      const result = await runSeed({ serverUrl: server.url, pool, fetch: fetchAny }, seed);
       results.push(result);
       for (const violation of result.violations) console.error(`Seed ${seed}: ${violation}`);
       if (results.length % 100 === 0) console.log(`${results.length} seeds done`);

@@ -1,8 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Pool } from 'pg';
 import { NetworkError, ApiError } from '../../src/api/errors';
-import type { Fetch } from '../../src/api/types';
-import { PASSWORD } from '../support/chain-setup';
+import { PASSWORD, type ServerAddress } from '../support/chain-setup';
 import { readDatabaseState } from './database-state';
 import { FAULT_STEPS } from './fault-steps';
 import { checkActions, checkCache, checkScreen } from './oracle';
@@ -15,11 +14,8 @@ const POLL_INTERVAL_MS = 20;
 /** Longer than every timeout and backoff in the app. */
 const RECOVERY_STEP_MS = 10 * 60_000;
 
-export interface SimulationTarget {
-  serverUrl: string;
+export interface SimulationTarget extends ServerAddress {
   pool: Pool;
-  /** Carries the phones' requests. Defaults to the global `fetch`. */
-  phoneFetch?: Fetch;
 }
 
 export interface SeedResult {
@@ -99,10 +95,10 @@ async function reopenOffline({ actors }: World): Promise<void> {
 
 /** The seed fixes the sequence of random choices. The timing of requests still varies. */
 export async function runSeed(
-  { serverUrl, pool, phoneFetch = fetch }: SimulationTarget,
+  { pool, ...server }: SimulationTarget,
   seed: number,
 ): Promise<SeedResult> {
-  const world = await createWorld({ serverUrl, fetch }, phoneFetch, seed);
+  const world = await createWorld(server, seed);
   const { actors, network, violations } = world;
   try {
     await runSteps(world);

@@ -20,15 +20,18 @@ afterAll(async () => {
 });
 
 it.each(SEEDS)('applies each saved action exactly once with seed %i', async (seed) => {
-  const { violations } = await runSeed({ serverUrl: server.url, pool }, seed);
+  const { violations } = await runSeed({ serverUrl: server.url, pool, fetch }, seed);
 
   expect(violations).toEqual([]);
 });
 
 describe('the oracle', () => {
-  async function findViolation(phoneFetch: Fetch, prefix: string): Promise<string | undefined> {
+  async function findViolation(faultyFetch: Fetch, prefix: string): Promise<string | undefined> {
     for (const seed of SEEDS) {
-      const { violations } = await runSeed({ serverUrl: server.url, pool, phoneFetch }, seed);
+      const { violations } = await runSeed(
+        { serverUrl: server.url, pool, fetch: faultyFetch },
+        seed,
+      );
       const violation = violations.find((text) => text.startsWith(prefix));
       if (violation) return violation;
     }
@@ -50,7 +53,7 @@ describe('the oracle', () => {
       const response = await fetch(url, init);
       if (!url.endsWith('/cards') || !response.ok) return response;
       const { id } = JSON.parse(String(init.body));
-      return Response.json({ id, deleted: true });
+      return Response.json({ ...(await response.json()), id });
     };
 
     expect(await findViolation(hideReplacedId, 'refusal:')).toBeDefined();

@@ -50,11 +50,7 @@ export interface World {
 }
 
 /** Creates a chain with two stores, and five signed-in phones. */
-export async function createWorld(
-  server: ServerAddress,
-  phoneFetch: ServerAddress['fetch'],
-  seed: number,
-): Promise<World> {
+export async function createWorld(server: ServerAddress, seed: number): Promise<World> {
   const chain = await setUpChain(server);
   const firstStoreId = chain.storeId;
   const secondStoreId = (await chain.addStore()).id;
@@ -73,7 +69,7 @@ export async function createWorld(
 
   // Consecutive seeds give a linear congruential generator similar first values.
   const random = createRandom(Math.imul(seed, 0x9e3779b1));
-  const network = new FaultyNetwork(createRandom(random.getInteger(0, 2 ** 31)), phoneFetch);
+  const network = new FaultyNetwork(createRandom(random.getInteger(0, 2 ** 31)), server.fetch);
   const connection = {
     ...server,
     fetch: network.fetch,
