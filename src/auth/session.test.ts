@@ -1,7 +1,6 @@
 import { SEEDED_PASSWORD } from '../../dev/memory-server';
 import {
   createSyncFixture,
-  flushPromises,
   getOpenQuantities,
   loseResponses,
   reconnectPhone,
@@ -220,7 +219,6 @@ describe('shared phones', () => {
     server.seedUser({ id: worker.id, storeId });
     await phone.engine.syncNow();
     await saveCache(phone);
-    await flushPromises();
 
     await restartOffline(phone);
 

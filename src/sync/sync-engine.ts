@@ -15,6 +15,7 @@ import { TaskLoop } from './network/task-loop';
 import { OperationQueue } from './queue/operation-queue';
 import { adoptColleagueQueues } from './queue/queue-storage';
 import { UserActions } from './queue/user-actions';
+import { getSyncStatus } from './sync-status';
 import type { SyncEngine, SyncStatus } from './types';
 import { OptimisticView } from './view/optimistic-view';
 
@@ -175,13 +176,13 @@ export class SessionSyncEngine implements SyncEngine {
   }
 
   async switchStore(storeId: string): Promise<void> {
-    const previousStoreId = this.data.store.id;
     this.pull.selectStore(storeId);
     await this.syncLoop.retryNow();
     if (this.data.store.id === storeId) return;
 
     const error = this.lastError ?? new NetworkError(`The store "${storeId}" was not loaded.`);
-    this.pull.selectStore(previousStoreId);
+    this.pull.cancelSwitch(storeId);
+    this.publish();
     void this.syncLoop.retryNow();
     throw error;
   }
@@ -229,20 +230,12 @@ export class SessionSyncEngine implements SyncEngine {
   }
 
   private getStatus(): SyncStatus {
-    const { replica, loadProgress, lastSyncedAt } = this.pull;
-    const { operations, heldOpIds, notices } = this.queue.state;
-    const isConnected = this.options.network.isConnected();
-    const isSyncing = this.syncLoop.isRunning;
-    const hasFailed = !isConnected || (this.lastError !== null && !isSyncing);
-    return {
-      phase: replica ? 'ready' : hasFailed ? 'loadFailed' : 'loading',
-      loadProgress,
-      isOnline: isConnected && !(this.lastError instanceof NetworkError),
-      isSyncing,
-      lastSyncedAt,
-      queuedOperations: operations,
-      heldOpIds,
-      notices,
-    };
+    return getSyncStatus({
+      pull: this.pull,
+      queueState: this.queue.state,
+      isConnected: this.options.network.isConnected(),
+      isSyncing: this.syncLoop.isRunning,
+      lastError: this.lastError,
+    });
   }
 }

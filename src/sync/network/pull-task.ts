@@ -68,10 +68,15 @@ export class PullTask implements LoopTask {
     this.isSyncRequested = true;
   }
 
-  /** Makes `storeId` the store to sync. Passing the current store cancels a switch. */
   selectStore(storeId: string): void {
     this.load = storeId === this.replica?.header.storeId ? null : createLoad(storeId);
     this.isSyncRequested = true;
+  }
+
+  /** Does nothing when a later switch has replaced the one to `storeId`. */
+  cancelSwitch(storeId: string): void {
+    if (this.load?.storeId === storeId && this.replica)
+      this.selectStore(this.replica.header.storeId);
   }
 
   isPending(): boolean {

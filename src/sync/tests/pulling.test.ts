@@ -92,7 +92,8 @@ describe('realtime', () => {
 
     phone.appState.setForeground(true);
 
-    await waitUntil(() => phone.engine.data.terms.size === 1);
+    await waitUntil(() => !phone.status.isSyncing);
+    expect(phone.engine.data.terms.size).toBe(1);
   });
 });
 
@@ -173,6 +174,16 @@ describe('store switch', () => {
 
     expect(getServerTerms()).toMatchObject([{ storeId: store.id }]);
     expect(phone.engine.data.terms.size).toBe(0);
+  });
+
+  it('ends in the store that was selected last', async () => {
+    const { server, phone, otherStore } = await createAdminFixture();
+    const lastStore = server.seedStore();
+
+    await Promise.allSettled([otherStore, lastStore].map(({ id }) => phone.client.switchStore(id)));
+    await phone.engine.syncNow();
+
+    expect(phone.engine.data.store.id).toBe(lastStore.id);
   });
 
   it('stays in the current store when the switch fails', async () => {
