@@ -19,6 +19,8 @@ module.exports = {
       // Metro loads gesture handler from its source, where Babel marks the callbacks as worklets.
       moduleNameMapper: {
         '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src',
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
       },
       transformIgnorePatterns: [
         '/node_modules/(?!(@?react-native|@react-navigation|@?expo|@notifee|@shopify|@formatjs|standard-navigation|uuid))',
