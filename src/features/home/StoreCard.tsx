@@ -47,7 +47,13 @@ export function StoreCard(props: StoreCardProps): ReactElement {
               >
                 {counters ? formatNumber(counters[name]) : '–'}
               </AppText>
-              <AppText variant="caption" color="textSecondary" style={styles.label}>
+              <AppText
+                variant="caption"
+                color="textSecondary"
+                style={styles.label}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
                 {t(`home.shortCounters.${name}`)}
               </AppText>
             </View>
@@ -65,7 +71,7 @@ const useStyles = createThemedStyles((colors) => ({
   currentCard: { borderColor: colors.primary },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flex: 1 },
-  counters: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  counter: { flexGrow: 1, minWidth: '23%' },
+  counters: { flexDirection: 'row', gap: spacing.xs },
+  counter: { flex: 1 },
   label: { fontSize: 12 },
 }));

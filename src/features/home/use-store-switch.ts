@@ -1,11 +1,13 @@
 import { getSearchTokens, matchesSearchTokens, normalizeSearchText } from '@shelfround/domain';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { getResponseData } from '../../api/get-response-data';
 import type { Store } from '../../api/types';
 import { useLeaveScreen } from '../../components';
+import { useServerQuery } from '../../components/use-server-query';
 import { useClient, useCurrentStore, useIsOnline, useShelfQuery } from '../../context';
-import type { Counters, ShelfIndex } from '../../sync/shelf';
+import type { Counters } from '../../sync/shelf';
+import { useStores } from '../stores/use-stores';
 
 export interface StoreSummary {
   store: Store;
@@ -27,25 +29,18 @@ interface StoreSwitch {
   reloadCounters(): void;
 }
 
-function selectStores({ data }: ShelfIndex): Store[] {
-  const collator = new Intl.Collator(undefined, { numeric: true });
-  return [...data.stores.values()].sort((left, right) => collator.compare(left.name, right.name));
-}
-
 export function useStoreSwitch(): StoreSwitch {
   const client = useClient();
   const leaveScreen = useLeaveScreen();
   const isOnline = useIsOnline();
   const currentStoreId = useCurrentStore().id;
-  const stores = useShelfQuery(selectStores);
+  const stores = useStores();
   const currentCounters = useShelfQuery((shelf) => shelf.getCounters());
   const [query, setQuery] = useState('');
 
-  const countersQuery = useQuery({
-    queryKey: ['storeCounters'],
-    queryFn: () => getResponseData(client.api.GET('/stores/counters')),
-    select: (response) => new Map(response.stores.map((entry) => [entry.storeId, entry])),
-    enabled: isOnline,
+  const countersQuery = useServerQuery(['storeCounters'], async () => {
+    const response = await getResponseData(client.api.GET('/stores/counters'));
+    return new Map(response.stores.map((counters) => [counters.storeId, counters]));
   });
   const switchMutation = useMutation({
     mutationFn: (storeId: string) => client.switchStore(storeId),

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Button, ErrorBanner } from '../../components';
-import { spacing } from '../../theme';
+import { ButtonRow } from '../../components/ButtonRow';
 import type { Recount } from './use-recount';
 
 interface ItemActionsProps {
@@ -17,39 +16,23 @@ export function ItemActions({ recount, canRecount, onAddTerm }: ItemActionsProps
     return (
       <>
         <ErrorBanner error={recount.error} />
-        <View style={styles.buttons}>
-          <Button
-            variant="muted"
-            label={t('common.cancel')}
-            onPress={recount.cancelRecount}
-            style={styles.button}
-          />
+        <ButtonRow>
+          <Button variant="muted" label={t('common.cancel')} onPress={recount.cancelRecount} />
           <Button
             label={t('common.save')}
             disabled={!recount.hasChanges}
             onPress={() => void recount.saveRecount()}
-            style={styles.button}
           />
-        </View>
+        </ButtonRow>
       </>
     );
   }
   return (
-    <View style={styles.buttons}>
+    <ButtonRow>
       {canRecount && (
-        <Button
-          variant="outline"
-          label={t('items.recount.start')}
-          onPress={recount.startRecount}
-          style={styles.button}
-        />
+        <Button variant="outline" label={t('items.recount.start')} onPress={recount.startRecount} />
       )}
-      <Button label={t('items.detail.addTerm')} onPress={onAddTerm} style={styles.button} />
-    </View>
+      <Button label={t('items.detail.addTerm')} onPress={onAddTerm} />
+    </ButtonRow>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flexGrow: 1, flexShrink: 1 },
-});

@@ -3,14 +3,8 @@ import { canManageStore } from '@shelfround/domain';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Card } from '../../api/types';
-import {
-  ConnectionBanner,
-  DiscardGuard,
-  EmptyState,
-  IconButton,
-  Screen,
-  ScreenHeader,
-} from '../../components';
+import { ConnectionBanner, DiscardGuard, IconButton, Screen, ScreenHeader } from '../../components';
+import { DeletedCardScreen } from '../../components/DeletedCardScreen';
 import { useCurrentUser, useOpenStore, useShelfQuery } from '../../context';
 import type { MainScreenProps } from '../../navigation/routes';
 import { useClosedTerms } from '../terms/use-closed-terms';
@@ -75,15 +69,5 @@ export function ItemDetailScreen({ route }: MainScreenProps<'ItemDetail'>): Reac
   const { t } = useTranslation();
   const { engine } = useOpenStore();
   const card = useShelfQuery(({ data }) => data.cards.get(engine.resolveId(route.params.cardId)));
-  if (card) return <ItemDetail card={card} />;
-  return (
-    <Screen header={<ScreenHeader title={t('items.detail.title')} />}>
-      <EmptyState
-        icon="cube-outline"
-        tone="neutral"
-        title={t('items.deleted.title')}
-        message={t('items.deleted.message')}
-      />
-    </Screen>
-  );
+  return card ? <ItemDetail card={card} /> : <DeletedCardScreen title={t('items.detail.title')} />;
 }

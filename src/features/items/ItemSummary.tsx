@@ -7,6 +7,7 @@ import { useShelfQuery } from '../../context';
 import { spacing } from '../../theme';
 
 const PHOTO_SIZE = 88;
+const MAX_TITLE_LENGTH_BESIDE_PHOTO = 48;
 
 function Fact({ label, value }: { label: string; value: string }): ReactElement {
   return (
@@ -63,7 +64,7 @@ export function ItemSummary({ card, pieceCount, showsFacts }: ItemSummaryProps):
   const section = useShelfQuery(({ data }) => data.sections.get(card.sectionId));
   return (
     <Card style={styles.card}>
-      <View style={styles.identity}>
+      <View style={card.title.length > MAX_TITLE_LENGTH_BESIDE_PHOTO ? styles.column : styles.row}>
         <CardThumbnail card={card} size={PHOTO_SIZE} />
         <View style={styles.titles}>
           <AppText variant="overline" color="primary">
@@ -84,8 +85,9 @@ export function ItemSummary({ card, pieceCount, showsFacts }: ItemSummaryProps):
 
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
-  identity: { flexDirection: 'row', gap: spacing.lg },
-  titles: { flex: 1, justifyContent: 'center', gap: spacing.xs },
+  row: { flexDirection: 'row', gap: spacing.lg },
+  column: { gap: spacing.md },
+  titles: { flexShrink: 1, justifyContent: 'center', gap: spacing.xs },
   facts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   fact: { flexGrow: 1, flexShrink: 1, minWidth: '47%' },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Touchable } from '../../components';
@@ -12,19 +12,17 @@ import { TermBadges } from '../terms/TermBadges';
 interface ItemTermRowProps {
   shelfTerm: ShelfTerm;
   onPress?: () => void;
-  /** A control below the term. Not allowed together with `onPress`. */
-  children?: ReactNode;
 }
 
-export function ItemTermRow({ shelfTerm, onPress, children }: ItemTermRowProps): ReactElement {
+export function ItemTermRow({ shelfTerm, onPress }: ItemTermRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatLongDate } = useFormatter();
   const today = useToday();
   const authorText = useShelfQuery(({ data }) => getAuthorText(t, data, shelfTerm));
   const { expiryDate, quantity } = shelfTerm.term;
 
-  const summary = (
-    <View style={styles.summary}>
+  const content = (
+    <>
       <View style={styles.text}>
         <AppText variant="bodyStrong">{formatLongDate(expiryDate, today)}</AppText>
         <TermBadges shelfTerm={shelfTerm} />
@@ -34,26 +32,24 @@ export function ItemTermRow({ shelfTerm, onPress, children }: ItemTermRowProps):
       </View>
       <AppText variant="bodyStrong">{t('common.pieces', { count: quantity })}</AppText>
       {onPress && <Icon name="chevron-forward" color="textSecondary" />}
-    </View>
+    </>
   );
 
-  if (onPress) {
-    return (
-      <Touchable onPress={onPress} style={styles.row}>
-        {summary}
-      </Touchable>
-    );
-  }
+  if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <View style={styles.row}>
-      {summary}
-      {children}
-    </View>
+    <Touchable onPress={onPress} style={styles.row}>
+      {content}
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { gap: spacing.sm, paddingVertical: spacing.md, paddingHorizontal: spacing.lg },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
   text: { flex: 1, gap: spacing.xs },
 });

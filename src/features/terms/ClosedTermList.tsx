@@ -7,6 +7,7 @@ import { countPieces, getDateRange, searchTerms, type TermFilter } from '../../s
 import { ClosedTermsFooter } from './ClosedTermsFooter';
 import { GroupedTermList } from './GroupedTermList';
 import { NoMatchState } from './NoMatchState';
+import { getTotalsText } from './term-text';
 import { TermRow } from './TermRow';
 import { useClosedTerms } from './use-closed-terms';
 import { useTermActions } from './use-term-actions';
@@ -34,7 +35,7 @@ export function ClosedTermList(props: ClosedTermListProps): ReactElement {
 
   const terms = searchTerms(closedTerms.terms, query);
   const title = t(`terms.closed.${closedTerms.phase === 'complete' ? 'all' : 'latest'}.${status}`);
-  const detail = t('common.pieces', { count: countPieces(terms) });
+  const detail = getTotalsText(t, { termCount: terms.length, pieceCount: countPieces(terms) });
   const footer = <ClosedTermsFooter {...closedTerms} />;
   const noMatchState = (
     <>

@@ -23,7 +23,7 @@ export function DateRangeFields({ range, onChange }: DateRangeFieldsProps): Reac
 
   /** A date beyond the other bound moves that bound along, so the range is never inverted. */
   function setBound(bound: keyof DateRange, date: string): void {
-    const { from, to } = { ...range, [bound]: date };
+    const { from, to }: DateRange = { ...range, [bound]: date };
     setEditedBound(null);
     onChange(from && to && from > to ? { from: date, to: date } : { from, to });
   }

@@ -1,11 +1,12 @@
 import { isOpenStatus, type TermStatus } from '@shelfround/domain';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button, Chip, ChipRow, GroupHeader, Sheet } from '../../components';
+import { ButtonRow } from '../../components/ButtonRow';
 import { useShelfQuery, useToday } from '../../context';
 import { getDateRange, type TermFilter } from '../../sync/shelf';
-import { spacing, tonesByTagColor, type Tone } from '../../theme';
+import { tonesByTagColor, type Tone } from '../../theme';
 import { DateRangeFields } from './DateRangeFields';
 
 const STATUSES: TermStatus[] = ['to_remove', 'discount', 'active', 'removed', 'sold_out'];
@@ -61,7 +62,7 @@ export function FilterSheet({ filter, query, onApply, onClose }: FilterSheetProp
   const isCountKnown = isOpenStatus(draft.status ?? 'active');
 
   const footer = (
-    <View style={styles.buttons}>
+    <ButtonRow>
       <Button variant="muted" label={t('terms.filter.reset')} onPress={() => setDraft({})} />
       <Button
         label={
@@ -71,9 +72,8 @@ export function FilterSheet({ filter, query, onApply, onClose }: FilterSheetProp
           onApply(draft);
           onClose();
         }}
-        style={styles.applyButton}
       />
-    </View>
+    </ButtonRow>
   );
 
   return (
@@ -114,8 +114,3 @@ export function FilterSheet({ filter, query, onApply, onClose }: FilterSheetProp
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  applyButton: { flex: 1 },
-});

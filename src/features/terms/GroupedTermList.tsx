@@ -8,7 +8,7 @@ import { joinDetails } from './term-text';
 export interface TitledTermGroup {
   id: string;
   title: string;
-  /** Follows the count in the header. */
+  /** Replaces the count in the header. */
   detail?: string;
   terms: readonly ShelfTerm[];
 }
@@ -57,7 +57,7 @@ export function GroupedTermList({
           renderTerm(row, { isFirst: !isTerm(rows[index - 1]), isLast: !isTerm(rows[index + 1]) })
         ) : (
           <GroupHeader
-            title={joinDetails([row.title, formatNumber(row.terms.length), row.detail])}
+            title={joinDetails([row.title, row.detail ?? formatNumber(row.terms.length)])}
             flush={index === 0}
           />
         )

@@ -41,8 +41,6 @@ export function SwipeableTermRow({
   const colors = useColors();
   const termId = shelfTerm.term.id;
   const swipeableRef = useRef<SwipeableMethods>(null);
-  // The end of a swipe also counts as a press on the row.
-  const hasSwiped = useRef(false);
   // Covered buttons stay unmounted, so that screen readers do not stop on them.
   const [areActionsVisible, setAreActionsVisible] = useRecyclingState(false, [termId]);
 
@@ -50,9 +48,13 @@ export function SwipeableTermRow({
   useEffect(() => swipeableRef.current?.reset(), [termId]);
 
   function startSwipe(): void {
-    hasSwiped.current = true;
     setAreActionsVisible(true);
     onSwipeStart(swipeableRef.current);
+  }
+
+  function handlePress(): void {
+    // The end of a swipe also fires a press on the row.
+    if (!areActionsVisible) onPress();
   }
 
   const renderActions = (): ReactElement => (
@@ -86,15 +88,7 @@ export function SwipeableTermRow({
       onSwipeableClose={() => setAreActionsVisible(false)}
       childrenContainerStyle={styles.row}
     >
-      <TermRow
-        shelfTerm={shelfTerm}
-        onPressIn={() => {
-          hasSwiped.current = false;
-        }}
-        onPress={() => {
-          if (!hasSwiped.current) onPress();
-        }}
-      />
+      <TermRow shelfTerm={shelfTerm} onPress={handlePress} />
     </Swipeable>
   );
 }

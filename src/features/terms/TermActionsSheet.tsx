@@ -1,8 +1,9 @@
 import { LIMITS } from '@shelfround/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText, Button, Card, ListRow, NumberStepper, RowGroup, Sheet } from '../../components';
+import { ButtonRow } from '../../components/ButtonRow';
 import { useShelfQuery, useToday } from '../../context';
 import { useFormatter } from '../../i18n/use-formatter';
 import type { ShelfTerm } from '../../sync/shelf';
@@ -38,12 +39,11 @@ export function TermActionsSheet({
   }
 
   const footer = (
-    <View style={styles.buttons}>
+    <ButtonRow>
       <Button
         variant="outline"
         label={t('terms.soldOut')}
         onPress={() => runAction(actions.markSoldOut)}
-        style={styles.button}
       />
       <Button
         variant="danger"
@@ -51,9 +51,8 @@ export function TermActionsSheet({
           pieces: t('common.pieces', { count: foundQuantity }),
         })}
         onPress={() => runAction(() => actions.removeTerm(shelfTerm, foundQuantity))}
-        style={styles.button}
       />
-    </View>
+    </ButtonRow>
   );
 
   return (
@@ -93,6 +92,4 @@ export function TermActionsSheet({
 
 const styles = StyleSheet.create({
   found: { alignItems: 'center', gap: spacing.sm, padding: spacing.md },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, CardThumbnail, Touchable, type TouchableProps } from '../../components';
+import { AppText, CardThumbnail, Touchable } from '../../components';
 import { useShelfQuery, useToday } from '../../context';
 import { useFormatter } from '../../i18n/use-formatter';
 import type { ShelfTerm } from '../../sync/shelf';
@@ -9,11 +9,12 @@ import { spacing } from '../../theme';
 import { getTermTags, joinDetails } from './term-text';
 import { TermStatusBadge } from './TermStatusBadge';
 
-interface TermRowProps extends Pick<TouchableProps, 'onPress' | 'onPressIn'> {
+interface TermRowProps {
   shelfTerm: ShelfTerm;
+  onPress: () => void;
 }
 
-export function TermRow({ shelfTerm, ...pressProps }: TermRowProps): ReactElement {
+export function TermRow({ shelfTerm, onPress }: TermRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatShortDate } = useFormatter();
   const today = useToday();
@@ -22,7 +23,7 @@ export function TermRow({ shelfTerm, ...pressProps }: TermRowProps): ReactElemen
     joinDetails(getTermTags(shelf.data, shelfTerm).map(({ name }) => name)),
   );
   return (
-    <Touchable style={styles.row} {...pressProps}>
+    <Touchable style={styles.row} onPress={onPress}>
       <CardThumbnail card={card} />
       <View style={styles.text}>
         <View style={styles.line}>

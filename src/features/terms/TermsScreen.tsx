@@ -12,7 +12,7 @@ import { ClosedTermList } from './ClosedTermList';
 import { FilterChips } from './FilterChips';
 import { FilterSheet } from './FilterSheet';
 import { OpenTermList } from './OpenTermList';
-import { joinDetails } from './term-text';
+import { getTotalsText } from './term-text';
 import { hasConditions, useTermFilter } from './use-term-filter';
 
 export function TermsScreen({ route }: BottomTabScreenProps<TabParamList, 'Terms'>): ReactElement {
@@ -23,10 +23,7 @@ export function TermsScreen({ route }: BottomTabScreenProps<TabParamList, 'Terms
     useCallback((shelf: ShelfIndex) => shelf.getTermList(filter, query), [filter, query]),
   );
   const closedStatus = filter.status && !isOpenStatus(filter.status) ? filter.status : undefined;
-  const totals = joinDetails([
-    t('common.terms', { count: termList.termCount }),
-    t('common.pieces', { count: termList.pieceCount }),
-  ]);
+  const totals = closedStatus ? undefined : getTotalsText(t, termList);
 
   const listProps = {
     scrollKey: JSON.stringify([filter, query]),
@@ -39,7 +36,7 @@ export function TermsScreen({ route }: BottomTabScreenProps<TabParamList, 'Terms
   const header = (
     <>
       <ConnectionBanner />
-      <TabHeader title={t('common.tabs.terms')} detail={closedStatus ? undefined : totals} />
+      <TabHeader title={t('common.tabs.terms')} detail={totals} />
       <View style={styles.searchRow}>
         <SearchField
           label={t('terms.search')}

@@ -1,11 +1,18 @@
 import type { TFunction } from 'i18next';
 import type { Tag } from '../../api/types';
-import type { ShelfTerm } from '../../sync/shelf';
+import type { ShelfTerm, TermList } from '../../sync/shelf';
 import type { SyncData } from '../../sync/types';
 
 /** Joins the parts that are present, as in `4 pcs · Dairy · Promo`. */
 export function joinDetails(parts: readonly (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
+}
+
+export function getTotalsText(t: TFunction, totals: Omit<TermList, 'groups'>): string {
+  return joinDetails([
+    t('common.terms', { count: totals.termCount }),
+    t('common.pieces', { count: totals.pieceCount }),
+  ]);
 }
 
 export function getTermTags(data: SyncData, { term }: ShelfTerm): Tag[] {

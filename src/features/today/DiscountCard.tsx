@@ -8,6 +8,9 @@ import { isPriceTagMissing, type ShelfTerm } from '../../sync/shelf';
 import { createThemedStyles, radius, spacing } from '../../theme';
 import { joinDetails } from '../terms/term-text';
 
+// Smaller than in other rows, so that the PLU fits on its line at a width of 360.
+const THUMBNAIL_SIZE = 46;
+
 interface DiscountCardProps {
   shelfTerm: ShelfTerm;
   isCompleting: boolean;
@@ -44,7 +47,7 @@ export function DiscountCard(props: DiscountCardProps): ReactElement {
           t('common.pieces', { count: term.quantity }),
           card.plu && t('common.plu', { plu: card.plu }),
         ])}
-        leading={<CardThumbnail card={card} />}
+        leading={<CardThumbnail card={card} size={THUMBNAIL_SIZE} />}
         trailing={percent}
         disabled={isCompleting}
         onPress={onPress}
@@ -87,7 +90,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,
-    paddingHorizontal: 10,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.sm,
     borderRadius: radius.sm,
     backgroundColor: colors.warningContainer,

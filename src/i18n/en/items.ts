@@ -12,7 +12,6 @@ export const items = {
     message: 'An item is created the first time someone scans it, and every store shares it.',
   },
   noMatch: { title: 'No items match', message: 'Try another spelling, or create the item.' },
-  deleted: { title: 'This item was deleted', message: 'Go back and pick another one.' },
   detail: {
     title: 'Item',
     edit: 'Edit item',
@@ -42,6 +41,7 @@ export const items = {
     title: 'Recount',
     start: 'Recount',
     label: 'Pieces dated {{date}}',
+    before: 'Was {{total, number}}',
     saved: 'Recount saved',
   },
   delete: {
