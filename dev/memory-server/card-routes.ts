@@ -2,8 +2,8 @@ import { canManageStore, getBarcodeKey } from '@shelfround/domain';
 import { v4 as createUuid } from 'uuid';
 import type { Card } from '../../src/api/types';
 import type { CardFields } from '../../src/sync/types';
-import { ProblemError, requireFound, type MemoryDatabase } from './database';
-import type { RouteRequest, Routes, WriteInput } from './route-types';
+import { ProblemError, requireFound, type LookupProduct, type MemoryDatabase } from './database';
+import type { RouteRequest, Routes, Tombstone, WriteInput } from './route-types';
 
 function findCardByBarcode(database: MemoryDatabase, chainId: string, barcode?: string | null) {
   if (!barcode) return undefined;
@@ -24,7 +24,11 @@ function saveCard(database: MemoryDatabase, card: Omit<Card, 'version' | 'update
   return database.saveRow(database.cards, { ...card, sectionId: section.id, updatedAt });
 }
 
-function createCard({ database, input, getUser }: RouteRequest<WriteInput & CardFields>) {
+function createCard({
+  database,
+  input,
+  getUser,
+}: RouteRequest<WriteInput & CardFields>): Card | undefined {
   const user = getUser();
   const { clientOpId, ...fields } = input;
   const defaults = { photoUrl: null, shelfLife: null, variableMeasurePrefix: null };
@@ -42,7 +46,11 @@ function createCard({ database, input, getUser }: RouteRequest<WriteInput & Card
   return database.cards.get(resultId);
 }
 
-function updateCard({ database, input, getUser }: RouteRequest<WriteInput & Partial<CardFields>>) {
+function updateCard({
+  database,
+  input,
+  getUser,
+}: RouteRequest<WriteInput & Partial<CardFields>>): Card | undefined {
   const user = getUser();
   const { clientOpId, ...fields } = input;
   const resultId = database.writeOnce(user, clientOpId, () => {
@@ -54,7 +62,7 @@ function updateCard({ database, input, getUser }: RouteRequest<WriteInput & Part
   return database.cards.get(resultId);
 }
 
-function deleteCard({ database, input, getUser }: RouteRequest<WriteInput>) {
+function deleteCard({ database, input, getUser }: RouteRequest<WriteInput>): Tombstone {
   const user = getUser();
   const id = database.writeOnce(user, input.clientOpId, () => {
     const card = database.requireCard(user, input.id);
@@ -64,16 +72,18 @@ function deleteCard({ database, input, getUser }: RouteRequest<WriteInput>) {
     }
     return saveCard(database, { ...card, deleted: true });
   });
-  return { id, version: database.cards.get(id)?.version };
+  return { id, version: database.cards.get(id)?.version ?? 0 };
 }
 
 /** The photo's bytes are not kept. */
-function uploadPhoto({ database, input, getUser }: RouteRequest<{ clientOpId: string }>) {
+function uploadPhoto({ database, input, getUser }: RouteRequest<{ clientOpId: string }>): {
+  url: string;
+} {
   const id = database.writeOnce(getUser(), input.clientOpId, () => ({ id: createUuid() }));
   return { url: `/media/${id}` };
 }
 
-function lookUpProduct({ database, input, getUser }: RouteRequest<{ id: string }>) {
+function lookUpProduct({ database, input, getUser }: RouteRequest<{ id: string }>): LookupProduct {
   getUser();
   return requireFound(database.products.get(getBarcodeKey(input.id)));
 }

@@ -19,3 +19,8 @@ export interface WriteInput {
   clientOpId: string;
   id: string;
 }
+
+export interface Tombstone {
+  id: string;
+  version: number;
+}

@@ -2,7 +2,7 @@ import { canManageStore } from '@shelfround/domain';
 import type { Tag, User } from '../../src/api/types';
 import type { TagFields } from '../../src/sync/types';
 import { ProblemError, requireFound, type MemoryDatabase } from './database';
-import type { RouteRequest, Routes, WriteInput } from './route-types';
+import type { RouteRequest, Routes, Tombstone, WriteInput } from './route-types';
 
 type CreateInput = WriteInput & TagFields & { storeId: string };
 
@@ -24,7 +24,7 @@ function findTagByName(database: MemoryDatabase, storeId: string, name: string):
   );
 }
 
-function createTag({ database, input, getUser }: RouteRequest<CreateInput>) {
+function createTag({ database, input, getUser }: RouteRequest<CreateInput>): Tag | undefined {
   const user = getUser();
   const { clientOpId, ...fields } = input;
   const resultId = database.writeOnce(user, clientOpId, () => {
@@ -35,7 +35,11 @@ function createTag({ database, input, getUser }: RouteRequest<CreateInput>) {
   return database.tags.get(resultId);
 }
 
-function updateTag({ database, input, getUser }: RouteRequest<WriteInput & Partial<TagFields>>) {
+function updateTag({
+  database,
+  input,
+  getUser,
+}: RouteRequest<WriteInput & Partial<TagFields>>): Tag | undefined {
   const user = getUser();
   const { clientOpId, ...fields } = input;
   const resultId = database.writeOnce(user, clientOpId, () => {
@@ -47,7 +51,7 @@ function updateTag({ database, input, getUser }: RouteRequest<WriteInput & Parti
   return database.tags.get(resultId);
 }
 
-function deleteTag({ database, input, getUser }: RouteRequest<WriteInput>) {
+function deleteTag({ database, input, getUser }: RouteRequest<WriteInput>): Tombstone {
   const user = getUser();
   const id = database.writeOnce(user, input.clientOpId, () => {
     const tag = requireManagedTag(database, user, input.id);
@@ -57,7 +61,7 @@ function deleteTag({ database, input, getUser }: RouteRequest<WriteInput>) {
     }
     return database.saveRow(database.tags, { ...tag, deleted: true });
   });
-  return { id, version: database.tags.get(id)?.version };
+  return { id, version: database.tags.get(id)?.version ?? 0 };
 }
 
 export const TAG_ROUTES: Routes = {

@@ -10,7 +10,7 @@ import {
 import type { Term, User } from '../../src/api/types';
 import { followMerges } from '../../src/sync/view/predict-rows';
 import { ProblemError, requireFound, type MemoryDatabase } from './database';
-import type { RouteRequest, Routes, WriteInput } from './route-types';
+import type { RouteRequest, Routes, Tombstone, WriteInput } from './route-types';
 
 type TermInput = WriteInput & { occurredAt?: string };
 type ChangeInput = TermInput & TermChange & { baseQuantity?: number };
@@ -108,14 +108,17 @@ function createTerm(request: RouteRequest<CreateInput>): Term {
   return writeTerm({ ...request, input: { ...request.input, action: 'create' } });
 }
 
-function deleteTerm(request: RouteRequest<TermInput & { baseQuantity?: string }>) {
+function deleteTerm(request: RouteRequest<TermInput & { baseQuantity?: string }>): Tombstone {
   const baseQuantity = Number(request.input.baseQuantity) || undefined;
   const input = { ...request.input, action: 'delete', baseQuantity } as const;
   const { id, version } = writeTerm({ ...request, input });
   return { id, version };
 }
 
-function listClosedTerms({ database, input, getUser }: RouteRequest<ClosedTermQuery>) {
+function listClosedTerms({ database, input, getUser }: RouteRequest<ClosedTermQuery>): {
+  terms: Term[];
+  nextCursor: string | null;
+} {
   const { storeId, itemId, status, sectionId, tagId, from, to } = input;
   database.requireStore(getUser(), storeId);
   const terms = [...database.terms.values()]

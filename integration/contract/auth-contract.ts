@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { expect, it } from '@jest/globals';
 import { getResponseData } from '../../src/api/get-response-data';
 import { createDirectClient, PASSWORD, setUpChain } from '../support/chain-setup';
 import type { ContractServer } from './contract-fixture';

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { expect, it } from '@jest/globals';
 import { createJpegBlob } from '../support/photo';
 import {
   createContractFixture,

@@ -1,3 +1,4 @@
+import { expect, it } from '@jest/globals';
 import { waitUntil } from '../../dev/testing/wait-until';
 import { createIds } from '../support/chain-setup';
 import { createContractFixture, getFutureDate, type ContractServer } from './contract-fixture';

@@ -1,3 +1,4 @@
+import { expect, it } from '@jest/globals';
 import { getResponseData } from '../../src/api/get-response-data';
 import { createIds } from '../support/chain-setup';
 import {

@@ -97,8 +97,7 @@ export class OptimisticView implements SyncData {
   }
 
   private getTable<Name extends TableName>(name: Name): MutableTables[Name] {
-    const tables: MutableTables = this;
-    return tables[name];
+    return (this as MutableTables)[name];
   }
 
   private copyReplica(replica: Replica): void {
