@@ -9,6 +9,7 @@ import { registerConnectionDraining } from './plugins/connection-draining';
 import { registerOpenApi } from './plugins/openapi';
 import { registerProblemDetails, sendProblem } from './plugins/problem-details';
 import { RequestLogController } from './plugins/request-logging';
+import { handleSocketError } from './realtime/hub-connection';
 import { MAX_HUB_MESSAGE_BYTES } from './realtime/protocol';
 import { ROUTE_PLUGINS } from './routes';
 
@@ -60,6 +61,7 @@ export async function buildApp(
   await app.register(multipart);
   await app.register(websocket, {
     options: SOCKET_OPTIONS,
+    errorHandler: handleSocketError,
     // The hub closes its sockets itself, with a message that lets the clients reconnect.
     preClose: (done) => done(),
   });

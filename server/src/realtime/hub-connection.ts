@@ -1,4 +1,5 @@
 import type { WebSocket } from '@fastify/websocket';
+import type { FastifyRequest } from 'fastify';
 import type { Clock } from '../clock';
 import type { Authentication } from '../services/auth/authenticate';
 import {
@@ -16,6 +17,17 @@ const MAX_BUFFERED_BYTES = 256 * 1024;
 
 /** Resolves to an error message for the client, or to undefined on success. */
 export type InvocationHandler = (target: string, args: unknown[]) => Promise<string | undefined>;
+
+/** The codes `WS_ERR_…` report a client's invalid frame, for which `ws` closes the socket itself. */
+export function handleSocketError(
+  err: NodeJS.ErrnoException,
+  socket: WebSocket,
+  request: FastifyRequest,
+): void {
+  if (err.code?.startsWith('WS_ERR_')) return request.log.info({ code: err.code }, 'Frame refused');
+  request.log.error({ err }, 'Socket failed');
+  socket.terminate();
+}
 
 /** Speaks the hub protocol on one authenticated socket. */
 export class HubConnection {

@@ -187,3 +187,21 @@ describe('POST /auth/password', () => {
     expect((await changePassword({ clientOpId })).statusCode).toBe(204);
   });
 });
+
+it('authenticates each of several concurrent requests as its own user', async () => {
+  const { admin, manager, worker } = await createChainFixture(testApp);
+  await deactivateUser();
+  const tokens = [
+    session.accessToken,
+    ...[admin, manager, worker].map((client) => client.getAccessToken()),
+  ];
+
+  const responses = await Promise.all(tokens.map(syncWith));
+
+  expect(responses.map((response) => response.json().currentUser?.role)).toEqual([
+    undefined,
+    'admin',
+    'manager',
+    'worker',
+  ]);
+});

@@ -1,4 +1,5 @@
 import { and, eq, gte, sql } from 'drizzle-orm';
+import { defineBatchedQuery } from '../../db/batched-query';
 import { definePreparedQuery, type Queryable } from '../../db/database';
 import { users } from '../../db/schema';
 import { ProblemError } from '../../problem-error';
@@ -22,18 +23,29 @@ export const userColumns = {
   active: users.active,
 };
 
-const getUserQuery = definePreparedQuery((db) =>
+// The subquery hides the length of the array, so that PostgreSQL reuses one plan.
+const getUsersQuery = definePreparedQuery((db) =>
   db
     .select(userColumns)
     .from(users)
-    .where(eq(users.id, sql.placeholder('userId')))
-    .prepare('select_user'),
+    .where(sql`${users.id} = any(array(select unnest(${sql.placeholder('userIds')}::uuid[])))`)
+    .prepare('select_users'),
 );
 
-export async function requireActiveUser(db: Queryable, userId: string): Promise<User> {
-  const [user] = await getUserQuery(db).execute({ userId });
+export function listUsersById(db: Queryable, userIds: string[]): Promise<User[]> {
+  return getUsersQuery(db).execute({ userIds });
+}
+
+const listUsersBatched = defineBatchedQuery(listUsersById);
+
+function selectActiveUser(candidates: User[], userId: string): User {
+  const user = candidates.find(({ id }) => id === userId);
   if (!user?.active) throw new ProblemError('unauthorized', `User ${userId} is not active`);
   return user;
+}
+
+export async function requireActiveUser(db: Queryable, userId: string): Promise<User> {
+  return selectActiveUser(await listUsersById(db, [userId]), userId);
 }
 
 /** The token only identifies the user. Role, store and `active` come from the database. */
@@ -46,7 +58,8 @@ export async function authenticate(
 
   const expiresAt = new Date(claims.exp * 1000);
   if (expiresAt <= clock()) throw new ProblemError('unauthorized', 'The access token has expired');
-  return { user: await requireActiveUser(db, claims.sub), sessionId: claims.sid, expiresAt };
+  const user = selectActiveUser(await listUsersBatched(db, claims.sub), claims.sub);
+  return { user, sessionId: claims.sid, expiresAt };
 }
 
 /** Returns the users that the chain's write `version`, or a later one, has changed. */
@@ -59,11 +72,4 @@ export function listUsersChangedSince(
     .select(userColumns)
     .from(users)
     .where(and(eq(users.chainId, chainId), gte(users.version, version)));
-}
-
-export function listUsersById(db: Queryable, userIds: string[]): Promise<User[]> {
-  return db
-    .select(userColumns)
-    .from(users)
-    .where(sql`${users.id} = any(${sql.param(userIds)})`);
 }
