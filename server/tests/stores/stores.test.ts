@@ -126,6 +126,13 @@ describe('GET /stores/counters', () => {
     ]);
   });
 
+  it('counts a discount that starts more than 7 days ahead', async () => {
+    await chain.createTerm({ expiryDate: addDays(TEST_TODAY, 60) });
+    await chain.admin.patch(`/sections/${chain.section.id}`, { discountDays: 60 });
+
+    expect(await listCounters()).toMatchObject([{ discountCount: 1, expiringSoonCount: 0 }]);
+  });
+
   it('gives zeros for a store with only closed terms', async () => {
     const term = await chain.createTerm({ expiryDate: TEST_TODAY });
     await chain.worker.changeTerm(term.id, { action: 'remove' });

@@ -1,10 +1,14 @@
 import { LIMITS } from '@shelfround/domain';
+import pLimit from 'p-limit';
 import { z } from 'zod';
 import { idParamsSchema, operationSchema } from '../../schemas/fields';
 import { PHOTO_CONTENT_TYPE } from '../../services/media/encode-photo';
 import { readPhoto, savePhoto } from '../../services/media/photos';
 import { readUpload } from '../read-upload';
 import type { RoutePlugin } from '../route-plugin';
+
+// Decoding a progressive JPEG at the pixel limit takes about 200 MB.
+const MAX_CONCURRENT_ENCODINGS = 2;
 
 const savedPhotoSchema = z.object({ url: z.string().describe('A path on this server.') });
 
@@ -19,6 +23,7 @@ const PHOTO_RESPONSE = {
 
 export const mediaRoutes: RoutePlugin = async (app) => {
   const { dependencies } = app;
+  const runLimited = pLimit(MAX_CONCURRENT_ENCODINGS);
 
   app.post(
     '/media',
@@ -34,7 +39,9 @@ export const mediaRoutes: RoutePlugin = async (app) => {
     async (request, reply) => {
       const bytes = await readUpload(request, LIMITS.photoBytes, 'photo_too_large');
       const upload = { clientOpId: request.query.clientOpId, bytes };
-      const { url, isCreated } = await savePhoto(dependencies, request.user, upload);
+      const { url, isCreated } = await runLimited(() =>
+        savePhoto(dependencies, request.user, upload),
+      );
       return reply.code(isCreated ? 201 : 200).send({ url });
     },
   );

@@ -44,7 +44,7 @@ async function updateStatuses(tx: Transaction, store: StoreRow, today: IsoDate):
 }
 
 /** Returns false if another process is recomputing the store, or has just done so. */
-function recomputeStoreIfDue(
+export function recomputeStoreIfDue(
   { db, clock }: ServiceContext,
   { id, timezone }: Pick<StoreRow, 'id' | 'timezone'>,
 ): Promise<boolean> {

@@ -1,13 +1,11 @@
-import { EXPIRING_SOON_DAYS, getStoreToday, LIMITS } from '@shelfround/domain';
+import { EXPIRING_SOON_DAYS, getStoreToday } from '@shelfround/domain';
 import { and, eq, lte, sql, type SQL } from 'drizzle-orm';
 import { cards, isOpenTerm, sections, stores, terms } from '../../db/schema';
 import type { User } from '../../schemas/entities';
 import { isVisibleStore } from '../access';
 import type { ServiceContext } from '../context';
 import { buildStatusExpression } from '../recomputation/status-expression';
-
-/** A term with more days left is in no counter. */
-const MAX_COUNTED_DAYS = Math.max(LIMITS.discountDays.max, LIMITS.removalLeadDays.max);
+import { listSections } from '../sections/find-section';
 
 export interface StoreCounters {
   storeId: string;
@@ -26,16 +24,22 @@ export async function listStoreCounters(
   { db, clock }: ServiceContext,
   user: User,
 ): Promise<StoreCounters[]> {
-  const storeRows = await db
-    .select()
+  const zoneRows = await db
+    .selectDistinct({ timezone: stores.timezone })
     .from(stores)
-    .where(isVisibleStore(user))
-    .orderBy(stores.createdAt, stores.id);
-  const now = clock();
-  const todayByTimezone = Object.fromEntries(
-    storeRows.map(({ timezone }) => [timezone, getStoreToday(now, timezone)]),
+    .where(isVisibleStore(user));
+  const localDates = zoneRows.map(({ timezone }) => ({
+    timezone,
+    today: getStoreToday(clock(), timezone),
+  }));
+  const localDateTable = sql`json_to_recordset(${JSON.stringify(localDates)}) as local_dates (timezone text, today date)`;
+  const today = sql`local_dates.today`;
+
+  // Terms with more days left are in no counter, and the index on the expiry date skips them.
+  const discountDays = (await listSections(db, user.chainId)).map(
+    (section) => section.discountDays,
   );
-  const today = sql`(${JSON.stringify(todayByTimezone)}::jsonb ->> ${stores.timezone})::date`;
+  const lastCountedDate = sql`${today} + greatest(${stores.removalLeadDays}, ${Math.max(EXPIRING_SOON_DAYS, ...discountDays)})`;
   const daysLeft = sql`(${terms.expiryDate} - ${today})`;
   const status = buildStatusExpression(today, stores.removalLeadDays);
 
@@ -51,13 +55,7 @@ export async function listStoreCounters(
     .from(terms)
     .innerJoin(cards, eq(cards.id, terms.itemId))
     .innerJoin(sections, eq(sections.id, cards.sectionId))
-    .where(
-      and(
-        eq(terms.storeId, stores.id),
-        isOpenTerm,
-        lte(terms.expiryDate, sql`${today} + ${MAX_COUNTED_DAYS}::integer`),
-      ),
-    )
+    .where(and(eq(terms.storeId, stores.id), isOpenTerm, lte(terms.expiryDate, lastCountedDate)))
     .as('counters');
 
   return db
@@ -69,6 +67,7 @@ export async function listStoreCounters(
       expiringSoonCount: counters.expiringSoonCount,
     })
     .from(stores)
+    .innerJoin(localDateTable, sql`local_dates.timezone = ${stores.timezone}`)
     .crossJoinLateral(counters)
     .where(isVisibleStore(user))
     .orderBy(stores.createdAt, stores.id);
