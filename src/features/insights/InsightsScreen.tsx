@@ -28,7 +28,7 @@ export function InsightsScreen({ navigation }: MainScreenProps<'Insights'>): Rea
   }
 
   function renderContent(): ReactElement {
-    if (query.data) return <StatisticsView statistics={query.data} />;
+    if (query.data) return <StatisticsView statistics={query.data} period={period} />;
     if (query.isFetching) return <SkeletonList />;
     return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
   }

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, ListRow, RowGroup, AppText } from '../../components';
+import { AppText, EmptyState, ListRow, RowGroup } from '../../components';
 import { MeterRow } from '../../components/MeterRow';
 import { useFormatter } from '../../i18n/use-formatter';
-import { isEmptyStatistics, type Statistics } from './statistics';
-import { SummaryCards } from './SummaryCards';
+import { isEmptyStatistics } from './statistics';
+import { SummaryCards, type StatisticsProps } from './SummaryCards';
 import { TopItems } from './TopItems';
 import { WeeklyChart } from './WeeklyChart';
 
-export function StatisticsView({ statistics }: { statistics: Statistics }): ReactElement {
+export function StatisticsView({ statistics, period }: StatisticsProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const { topItems, topSections, writtenOffQuantity, removedTermCount, removedAfterExpiryCount } =
@@ -25,7 +25,7 @@ export function StatisticsView({ statistics }: { statistics: Statistics }): Reac
   }
   return (
     <>
-      <SummaryCards statistics={statistics} />
+      <SummaryCards statistics={statistics} period={period} />
       <WeeklyChart weeks={statistics.weeks} />
       {removedTermCount > 0 && (
         <>

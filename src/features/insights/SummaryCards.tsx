@@ -2,9 +2,17 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card } from '../../components';
+import { useChain } from '../../context';
 import { useFormatter } from '../../i18n/use-formatter';
 import { spacing } from '../../theme';
-import { getPercent, getTrend, type Statistics, type Trend } from './statistics';
+import type { Period } from '../reports/report-options';
+import {
+  getPercent,
+  getTrend,
+  hasFullPreviousPeriod,
+  type Statistics,
+  type Trend,
+} from './statistics';
 
 interface FigureCardProps {
   label: string;
@@ -42,16 +50,22 @@ function TrendText({ trend }: { trend: Trend }): ReactNode {
   );
 }
 
-export function SummaryCards({ statistics }: { statistics: Statistics }): ReactElement {
+export interface StatisticsProps {
+  statistics: Statistics;
+  period: Period;
+}
+
+export function SummaryCards({ statistics, period }: StatisticsProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const { writtenOffQuantity, previousWrittenOffQuantity } = statistics;
+  const hasTrend = hasFullPreviousPeriod(period, useChain().createdAt);
   const soldPercent = getPercent(statistics.discountedSoldOutCount, statistics.discountedTermCount);
   return (
     <View style={styles.row}>
       <FigureCard label={t('insights.writtenOff')} value={formatNumber(writtenOffQuantity)}>
         {t('insights.pieceUnit', { count: writtenOffQuantity })}
-        <TrendText trend={getTrend(writtenOffQuantity, previousWrittenOffQuantity)} />
+        {hasTrend && <TrendText trend={getTrend(writtenOffQuantity, previousWrittenOffQuantity)} />}
       </FigureCard>
       <FigureCard
         label={t('insights.soldOnDiscount')}

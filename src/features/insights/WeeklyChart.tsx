@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { AppText, Card } from '../../components';
@@ -8,7 +8,8 @@ import type { Statistics } from './statistics';
 
 const MAX_BAR_HEIGHT = 84;
 const MIN_BAR_HEIGHT = 3;
-const MIN_COLUMN_WIDTH = 48;
+// A longer chart cuts a column in half at its edge, which shows that it scrolls.
+const MAX_VISIBLE_COLUMNS = 6.5;
 
 /** Each week's bar, beside that of the same week of the previous period. It scrolls when long. */
 export function WeeklyChart({ weeks }: Pick<Statistics, 'weeks'>): ReactElement {
@@ -16,6 +17,8 @@ export function WeeklyChart({ weeks }: Pick<Statistics, 'weeks'>): ReactElement 
   const styles = useStyles();
   const { formatNumber, formatShortDate } = useFormatter();
   const scrollView = useRef<ScrollView>(null);
+  const [chartWidth, setChartWidth] = useState(0);
+  const minWidth = Math.floor(chartWidth / Math.min(weeks.length, MAX_VISIBLE_COLUMNS));
   const maxQuantity = Math.max(
     1,
     ...weeks.flatMap((week) => [week.quantity, week.previousQuantity]),
@@ -33,7 +36,7 @@ export function WeeklyChart({ weeks }: Pick<Statistics, 'weeks'>): ReactElement 
         ref={scrollView}
         horizontal
         style={styles.scrollView}
-        contentContainerStyle={styles.columns}
+        onLayout={(event) => setChartWidth(event.nativeEvent.layout.width)}
         onContentSizeChange={() => scrollView.current?.scrollToEnd({ animated: false })}
       >
         {weeks.map(({ startDate, quantity, previousQuantity }, index) => {
@@ -46,7 +49,7 @@ export function WeeklyChart({ weeks }: Pick<Statistics, 'weeks'>): ReactElement 
               accessible
               role="img"
               aria-label={t('insights.chart.week', { date, quantity, previousQuantity })}
-              style={styles.column}
+              style={[styles.column, { minWidth }]}
             >
               <View style={styles.bars}>
                 <View style={[styles.previousBar, getBarSize(previousQuantity)]} />
@@ -91,15 +94,8 @@ export function WeeklyChart({ weeks }: Pick<Statistics, 'weeks'>): ReactElement 
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: spacing.md },
   scrollView: { marginHorizontal: -spacing.xs },
-  columns: { flexGrow: 1 },
-  column: {
-    flexGrow: 1,
-    minWidth: MIN_COLUMN_WIDTH,
-    justifyContent: 'flex-end',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.xs,
-  },
-  bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
+  column: { justifyContent: 'flex-end', gap: spacing.xs },
+  bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 2, paddingHorizontal: spacing.xs },
   labeledBar: { flexGrow: 1, gap: spacing.xs },
   bar: { borderRadius: 7, backgroundColor: colors.textSecondary },
   latestBar: { backgroundColor: colors.primary },
@@ -110,7 +106,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.track,
   },
-  date: { fontSize: 11 },
+  date: { paddingHorizontal: 2, fontSize: 11 },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
   legendEntry: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   swatch: { width: 10, height: 10, borderRadius: 3 },

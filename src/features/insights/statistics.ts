@@ -1,4 +1,4 @@
-import { addDays, type IsoDate } from '@shelfround/domain';
+import { addDays, getDaysLeft, type IsoDate } from '@shelfround/domain';
 import type { components } from '../../api/schema';
 import type { Period } from '../reports/report-options';
 
@@ -22,6 +22,12 @@ export function getTrend(quantity: number, previousQuantity: number): Trend {
   if (percent === null) return { direction: 'unknown' };
   if (percent === 0) return { direction: 'same' };
   return { direction: quantity < previousQuantity ? 'fewer' : 'more', percent };
+}
+
+/** False when the chain is younger than `period` plus the previous one, so a trend would mislead. */
+export function hasFullPreviousPeriod({ from, to }: Period, chainCreatedAt: string): boolean {
+  const dayCount = getDaysLeft(to, from) + 1;
+  return chainCreatedAt.slice(0, 10) <= addDays(from, -dayCount);
 }
 
 /** True when neither the period nor the one before it has anything to show. */

@@ -18,7 +18,7 @@ const ICONS_BY_TYPE = {
 
 export function ReportsScreen({ route }: MainScreenProps<'Reports'>): ReactElement {
   const { t } = useTranslation();
-  const { choice, period, today, download, changeChoice, changeType, exportReport } = useReport(
+  const { choice, period, download, changeChoice, changeType, exportReport } = useReport(
     route.params,
   );
   const hasSeveralStores = useShelfQuery((shelf) => shelf.data.stores.size > 1);
@@ -51,7 +51,6 @@ export function ReportsScreen({ route }: MainScreenProps<'Reports'>): ReactEleme
         presets={getPresets(choice.type)}
         value={choice.period}
         period={period}
-        today={today}
         onChange={(value) => changeChoice({ period: value })}
       />
     </Screen>

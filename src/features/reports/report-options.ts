@@ -45,9 +45,3 @@ export function getPresets(type: ReportType): readonly [PeriodPreset, ...PeriodP
 export function getPresetPeriod(preset: PeriodPreset, today: IsoDate): Period {
   return PERIOD_PRESETS[preset](today);
 }
-
-/** Sets one end of `period`, and moves the other end along when the two would cross. */
-export function setPeriodEnd(period: Period, end: keyof Period, date: IsoDate): Period {
-  const nextPeriod = { ...period, [end]: date };
-  return nextPeriod.from <= nextPeriod.to ? nextPeriod : { from: date, to: date };
-}

@@ -1,4 +1,3 @@
-import type { IsoDate } from '@shelfround/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFileTransfer, type FileTransfer } from '../../components/use-file-transfer';
@@ -25,7 +24,6 @@ interface Report {
   choice: ReportChoice;
   /** The dates of `choice.period` in the chosen store. */
   period: Period;
-  today: IsoDate;
   download: FileTransfer<ReportRequest, LocalFile>;
   changeChoice: (changes: Partial<ReportChoice>) => void;
   changeType: (type: ReportType) => void;
@@ -80,5 +78,5 @@ export function useReport(initialRequest: ReportRequest | undefined): Report {
     download.mutation.mutate(request, { onSuccess: shareFile });
   }
 
-  return { choice, period, today, download, changeChoice, changeType, exportReport };
+  return { choice, period, download, changeChoice, changeType, exportReport };
 }

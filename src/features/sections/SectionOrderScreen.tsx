@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Section } from '../../api/types';
 import { AppText, IconButton, OptionSheet, RowGroup, Touchable } from '../../components';
 import { ServerFormScreen } from '../../components/ServerFormScreen';
-import { createThemedStyles, radius, spacing } from '../../theme';
+import { spacing } from '../../theme';
+import { PositionDisc } from './PositionDisc';
 import { useSectionOrder } from './use-section-order';
 
 export function SectionOrderScreen(): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { sections, moveSection, submission } = useSectionOrder();
   const [movedSection, setMovedSection] = useState<Section | null>(null);
 
@@ -28,11 +28,7 @@ export function SectionOrderScreen(): ReactElement {
                 onPress={() => setMovedSection(section)}
                 style={styles.label}
               >
-                <View style={styles.position}>
-                  <AppText variant="captionStrong" color="primary">
-                    {index + 1}
-                  </AppText>
-                </View>
+                <PositionDisc position={index + 1} />
                 <AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
                   {name}
                 </AppText>
@@ -71,16 +67,8 @@ export function SectionOrderScreen(): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs, paddingLeft: spacing.md },
   label: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  position: {
-    minWidth: 32,
-    minHeight: 32,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-    backgroundColor: colors.primaryContainer,
-  },
   name: { flex: 1 },
-}));
+});

@@ -10,9 +10,9 @@ import {
   RowGroup,
   Screen,
   ScreenHeader,
-  Thumbnail,
 } from '../../components';
 import type { MainScreenProps } from '../../navigation/routes';
+import { PositionDisc } from './PositionDisc';
 import { useCardCounts, useSections } from './use-sections';
 
 export function SectionsScreen({ navigation }: MainScreenProps<'Sections'>): ReactElement {
@@ -46,7 +46,7 @@ export function SectionsScreen({ navigation }: MainScreenProps<'Sections'>): Rea
         {t('sections.intro')}
       </AppText>
       <RowGroup title={t('sections.order.title')} count={sections.length}>
-        {sections.map((section) => {
+        {sections.map((section, index) => {
           const { id, name, discountDays, discountPercent } = section;
           const itemCount = t('sections.itemCount', { count: cardCounts.get(id) ?? 0 });
           const rule =
@@ -56,7 +56,7 @@ export function SectionsScreen({ navigation }: MainScreenProps<'Sections'>): Rea
           return (
             <ListRow
               key={id}
-              leading={<Thumbnail name={name} size={40} />}
+              leading={<PositionDisc position={index + 1} />}
               title={name}
               subtitle={`${itemCount} · ${rule}`}
               trailing={

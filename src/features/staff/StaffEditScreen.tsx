@@ -22,7 +22,7 @@ export function StaffEditScreen({ route }: MainScreenProps<'StaffEdit'>): ReactE
   if (credentials) return <UserCreatedView {...credentials} />;
   return (
     <ServerFormScreen
-      title={user?.displayName ?? t('staff.new')}
+      title={t(user ? 'staff.edit' : 'staff.new')}
       submitLabel={user ? undefined : t('staff.create')}
       submission={submission}
     >

@@ -2,13 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { User } from '../../api/types';
-import { Badge, CardSegment, EmptyState, GroupHeader, ListRow, Thumbnail } from '../../components';
+import { CardSegment, EmptyState, GroupHeader } from '../../components';
 import { LongList } from '../../components/LongList';
-import { useCurrentUser } from '../../context';
 import { useStores } from '../stores/use-stores';
 import { getStaffRows, groupStaff, type StaffListRow } from './staff-list';
-
-const TONES_BY_ROLE = { admin: 'primary', manager: 'info', worker: 'neutral' } as const;
+import { StaffRow } from './StaffRow';
 
 interface StaffListProps {
   users: readonly User[];
@@ -18,7 +16,6 @@ interface StaffListProps {
 export function StaffList({ users, query }: StaffListProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const currentUser = useCurrentUser();
   const stores = useStores();
   const groups = useMemo(() => groupStaff(users, stores), [users, stores]);
   const rows = useMemo(() => getStaffRows(groups, query), [groups, query]);
@@ -28,18 +25,9 @@ export function StaffList({ users, query }: StaffListProps): ReactElement {
       return <GroupHeader title={row.store?.name ?? t('staff.wholeChain')} count={row.userCount} />;
     }
     const { user } = row;
-    const name = user.displayName;
     return (
       <CardSegment isFirst={row.isFirst} isLast={row.isLast}>
-        <ListRow
-          leading={<Thumbnail name={name} shape="circle" size={40} />}
-          title={user.id === currentUser.id ? t('staff.ownName', { name }) : name}
-          subtitle={user.email}
-          trailing={
-            <Badge label={t(`staff.roles.${user.role}.short`)} tone={TONES_BY_ROLE[user.role]} />
-          }
-          onPress={() => navigation.navigate('StaffEdit', { user })}
-        />
+        <StaffRow user={user} onPress={() => navigation.navigate('StaffEdit', { user })} />
       </CardSegment>
     );
   }

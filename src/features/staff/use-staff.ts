@@ -11,7 +11,7 @@ export function useStaff(): UseQueryResult<User[]> {
   const { api } = useClient();
   return useServerQuery(STAFF_QUERY_KEY, async () => {
     const { users } = await getResponseData(api.GET('/users'));
-    return users.filter((user) => user.active);
+    return users;
   });
 }
 

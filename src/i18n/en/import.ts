@@ -66,6 +66,7 @@ export const catalogImport = {
   unknownProblem: 'Check this row in the file.',
   problems: {
     title_missing: 'The title is empty.',
+    not_an_item: '“{{value}}” looks like a total or a header, not an item.',
     too_many_cells:
       'It has more cells than the header. Put text with a comma or semicolon in quotes.',
     barcode_scientific_notation:

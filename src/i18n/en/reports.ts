@@ -3,20 +3,18 @@ export const reports = {
   types: {
     expiring: {
       title: 'Expiring terms',
-      description: 'What is on the shelf and expires in the period',
+      description: 'What expires in the period',
     },
     write_off: {
       title: 'Write-offs',
-      description: 'What was removed, when and by whom',
+      description: 'What was removed, and by whom',
     },
     employee: {
       title: 'Staff activity',
-      description: 'A summary per person, and every action',
+      description: 'Totals and actions per person',
     },
   },
   period: 'Period',
-  from: 'From',
-  to: 'To',
   presets: {
     today: 'Today',
     next7Days: 'Next 7 days',

@@ -9,6 +9,7 @@ export const staff = {
   emptyMessage: 'Add your staff. Everyone gets their own sign-in and sees only their store.',
   add: 'Add person',
   new: 'New person',
+  edit: 'Edit person',
   create: 'Create account',
   name: 'Name',
   role: 'Role',

@@ -68,6 +68,7 @@ export const catalogImport = {
   unknownProblem: 'Проверьте эту строку в файле.',
   problems: {
     title_missing: 'Не заполнено название.',
+    not_an_item: '«{{value}}» похоже на итог или заголовок, а не на товар.',
     too_many_cells:
       'Ячеек больше, чем в заголовке. Возьмите в кавычки текст с запятой или точкой с запятой.',
     barcode_scientific_notation:

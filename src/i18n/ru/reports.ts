@@ -15,8 +15,6 @@ export const reports = {
     },
   },
   period: 'Период',
-  from: 'С',
-  to: 'По',
   presets: {
     today: 'Сегодня',
     next7Days: '7 дней вперёд',
