@@ -1,7 +1,11 @@
 import { spawn } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+
+/** Shared by the servers that one test process starts, so that they accept each other's tokens. */
+export const JWT_SECRET = randomBytes(32).toString('hex');
 
 export interface RealServer {
   url: string;
@@ -22,7 +26,7 @@ export async function startRealServer(options: RealServerOptions = {}): Promise<
   const nodeArguments = ['--import', 'tsx', 'dev/test-server.ts'];
   const child = spawn(process.execPath, [...nodeArguments, ...(options.seed ? ['--seed'] : [])], {
     cwd: path.resolve('server'),
-    env: { ...process.env, PORT: String(options.port ?? 0) },
+    env: { ...process.env, JWT_SECRET, PORT: String(options.port ?? 0) },
     stdio: ['pipe', 'pipe', 'inherit'],
   });
   const exit = once(child, 'exit');
