@@ -6,11 +6,12 @@ import { AppText } from './AppText';
 
 const INITIALS_TONES: Tone[] = ['primary', 'info', 'warning', 'purple', 'pink'];
 
+/** Uses the words before the first number, so that "Strawberries 400 g" gives "S". */
 function getInitials(name: string): string {
-  const words = name.trim().split(/\s+/);
-  const initials = words.map((word) => Array.from(word)[0] ?? '');
-  const letters = initials.filter((initial) => !/[\d!-/:-@]/.test(initial));
-  return (letters.length > 0 ? letters : initials).slice(0, 2).join('').toUpperCase();
+  const [leadingText = ''] = name.trim().split(/\s+\d/);
+  const words = leadingText.split(/[\s"'«“(,.&/-]+/).filter(Boolean);
+  const initials = words.slice(0, 2).map((word) => Array.from(word)[0]);
+  return initials.join('').toUpperCase();
 }
 
 function getToneForName(name: string): Tone {
