@@ -122,7 +122,7 @@ test('two phones that remove the same term log it once, with no error', async ({
     await phone.context().setOffline(true);
     await openTab(phone, 'Today');
     await getCheckbox(phone).click();
-    await phone.getByText(/1 change will be sent/).waitFor();
+    await phone.getByRole('button', { name: /1 change will be sent/ }).waitFor();
   }
 
   await Promise.all(phones.map((phone) => phone.context().setOffline(false)));

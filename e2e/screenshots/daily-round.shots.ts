@@ -4,6 +4,7 @@ import { openTab, swipeLeft } from '../support/daily-round';
 import { DEMO_LOGINS, expect, test } from '../support/fixtures';
 import { getRow, openMoreEntry } from '../support/more-menu';
 import { pressButton } from '../support/scanning';
+import { failRequests, holdRequests } from '../support/server-states';
 
 const MILK = 'Whole milk 3.2%, 1 L';
 const LONG_TITLE =
@@ -24,6 +25,24 @@ test('home', async ({ openPhone }) => {
 
   await pressButton(page, 'Back');
   await captureState(page, 'home-offline');
+});
+
+test('a finished round', async ({ openPhone, server }) => {
+  const owner = await TestApi.createChain(server.url);
+  const api = await TestApi.signIn(server.url, owner);
+  const card = await api.createCard({ title: 'Rye sourdough 600 g' });
+  const term = await api.createTerm({ itemId: card.id, daysLeft: 0 });
+  await api.write('PATCH', `/terms/${term.id}`, { action: 'remove' });
+  const page = await openPhone(owner);
+  await captureState(page, 'home-round-complete');
+});
+
+test('store counters that fail to load', async ({ openPhone }) => {
+  const page = await openPhone(DEMO_LOGINS.admin);
+  await failRequests(page, '**/stores/counters');
+  await pressButton(page, /Switch store/);
+  await page.getByText('Tap to try again').waitFor();
+  await captureState(page, 'home-stores-failed');
 });
 
 test('a new chain', async ({ openPhone, server }) => {
@@ -49,7 +68,7 @@ test('term list', async ({ openPhone }) => {
 
   await pressButton(page, 'Discount');
   await swipeLeft(page, getRow(page, MILK).first());
-  await page.screenshot({ path: 'screenshots/light-390/terms-swipe.png' });
+  await captureState(page, 'terms-swipe');
 
   await pressButton(page, 'Filters');
   await page.getByRole('checkbox', { name: 'Promo' }).click();
@@ -66,7 +85,14 @@ test('closed terms', async ({ openPhone }) => {
   await openTab(page, 'Terms');
   await pressButton(page, 'Filters');
   await page.getByRole('checkbox', { name: 'Removed' }).click();
+  const releaseRequests = await holdRequests(page, '**/terms?*');
   await pressButton(page, 'Show terms');
+  await page.getByRole('searchbox').fill('durian');
+  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+  await captureState(page, 'terms-removed-loading');
+
+  releaseRequests();
+  await pressButton(page, 'Clear search');
   await page.getByRole('heading', { name: /removed/i }).waitFor();
   await captureState(page, 'terms-removed');
 
@@ -87,6 +113,7 @@ test('today', async ({ openPhone }) => {
   await page.context().setOffline(true);
   await pressButton(page, /^Remove \d/);
   await page.getByRole('button', { name: 'Undo' }).waitFor();
+  // The toast does not last long enough for every variant.
   await page.screenshot({ path: 'screenshots/light-390/today-undo.png' });
   await page.getByRole('button', { name: 'Undo' }).waitFor({ state: 'hidden' });
 

@@ -3,7 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardSegment, SkeletonList } from '../../components';
 import { useToday } from '../../context';
-import { countPieces, getDateRange, searchTerms, type TermFilter } from '../../sync/shelf';
+import { countPieces, getDateRange, filterBySearch, type TermFilter } from '../../sync/shelf';
 import { ClosedTermsFooter } from './ClosedTermsFooter';
 import { GroupedTermList } from './GroupedTermList';
 import { NoMatchState } from './NoMatchState';
@@ -33,7 +33,7 @@ export function ClosedTermList(props: ClosedTermListProps): ReactElement {
   }, [status, filter, today]);
   const closedTerms = useClosedTerms(closedTermFilter, PAGE_SIZE);
 
-  const terms = searchTerms(closedTerms.terms, query);
+  const terms = filterBySearch(closedTerms.terms, query);
   const title = t(`terms.closed.${closedTerms.phase === 'complete' ? 'all' : 'latest'}.${status}`);
   const detail = getTotalsText(t, { termCount: terms.length, pieceCount: countPieces(terms) });
   const footer = <ClosedTermsFooter {...closedTerms} />;

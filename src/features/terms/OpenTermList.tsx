@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Button, CardSegment, EmptyState } from '../../components';
@@ -50,6 +50,9 @@ export function OpenTermList({ termList, scrollKey, onClear }: OpenTermListProps
       })),
     [termList, t],
   );
+
+  // An open row hides its title, so it closes when the search or filter changes.
+  useEffect(() => swipedRow.current?.close(), [scrollKey]);
 
   function replaceSwipedRow(row: SwipeableMethods | null): void {
     if (swipedRow.current !== row) swipedRow.current?.close();

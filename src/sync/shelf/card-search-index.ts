@@ -1,8 +1,7 @@
-import { getSearchTokens } from '@shelfround/domain';
 import type { Card } from '../../api/types';
 import { CardIndex } from './card-index';
 import { CardMultimap } from './card-multimap';
-import { filterBySearchTokens, getSearchText } from './search-text';
+import { filterBySearch, getSearchText } from './search-text';
 import { compareText, insertSorted, removeSorted } from './sorted-arrays';
 
 interface Entry {
@@ -22,9 +21,7 @@ export class CardSearchIndex extends CardIndex {
   searchCards(query: string): Card[] {
     this.indexRemainingCards();
     const plu = query.trim();
-    const cards = filterBySearchTokens(this.sortedEntries, getSearchTokens(query)).map(
-      ({ card }) => card,
-    );
+    const cards = filterBySearch(this.sortedEntries, query).map(({ card }) => card);
     const exactMatches = this.cardsByPlu.getCards(plu);
     if (exactMatches.length === 0) return cards;
     return exactMatches.concat(cards.filter((card) => card.plu !== plu));

@@ -1,5 +1,6 @@
 export { isPriceTagMissing } from './round';
+export { filterBySearch } from './search-text';
 export { ShelfIndex } from './shelf-index';
-export { COUNTER_FILTERS, countPieces, getDateRange, searchTerms } from './term-list';
+export { COUNTER_FILTERS, countPieces, getDateRange } from './term-list';
 export { compareText } from './sorted-arrays';
 export type * from './types';

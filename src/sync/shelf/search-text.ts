@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@shelfround/domain';
+import { getSearchTokens, matchesSearchTokens, normalizeSearchText } from '@shelfround/domain';
 import type { Card } from '../../api/types';
 
 /** The title comes first, so that the result is also the key that sorts cards by title. */
@@ -6,15 +6,12 @@ export function getSearchText({ title, plu, barcode }: Card): string {
   return normalizeSearchText(`${title} ${plu ?? ''} ${barcode ?? ''}`);
 }
 
-/** Keeps the entries that contain every token. The longest usually excludes the most, so it is first. */
-export function filterBySearchTokens<Entry extends { searchText: string }>(
+/** Keeps the entries that contain every word of `query`. */
+export function filterBySearch<Entry extends { searchText: string }>(
   entries: readonly Entry[],
-  tokens: readonly string[],
+  query: string,
 ): readonly Entry[] {
-  return [...tokens]
-    .sort((left, right) => right.length - left.length)
-    .reduce(
-      (matches, token) => matches.filter((entry) => entry.searchText.includes(token)),
-      entries,
-    );
+  const tokens = getSearchTokens(query);
+  if (tokens.length === 0) return entries;
+  return entries.filter((entry) => matchesSearchTokens(entry.searchText, tokens));
 }

@@ -1,5 +1,5 @@
-import { addDays, EXPIRING_SOON_DAYS, getSearchTokens, type IsoDate } from '@shelfround/domain';
-import { filterBySearchTokens } from './search-text';
+import { addDays, EXPIRING_SOON_DAYS, type IsoDate } from '@shelfround/domain';
+import { filterBySearch } from './search-text';
 import { findPartitionIndex } from './sorted-arrays';
 import type {
   Counters,
@@ -56,17 +56,13 @@ export function countTerms(groups: readonly TermGroup<Urgency>[]): number {
   return groups.reduce((termCount, { terms }) => termCount + terms.length, 0);
 }
 
-export function searchTerms(terms: readonly ShelfTerm[], query: string): readonly ShelfTerm[] {
-  return filterBySearchTokens(terms, getSearchTokens(query));
-}
-
 export function countPieces(terms: readonly ShelfTerm[]): number {
   return terms.reduce((pieceCount, { quantity }) => pieceCount + quantity, 0);
 }
 
 export function createTermList(filteredGroups: TermGroup<Urgency>[], query: string): TermList {
   const groups = filteredGroups
-    .map(({ key, terms }) => ({ key, terms: searchTerms(terms, query) }))
+    .map(({ key, terms }) => ({ key, terms: filterBySearch(terms, query) }))
     .filter(({ terms }) => terms.length > 0);
   return {
     groups,
