@@ -138,10 +138,10 @@ describe('refusals', () => {
     await expect(parseCatalog(file)).rejects.toMatchObject({ code });
   });
 
-  it('refuses a truncated workbook', async () => {
+  it.each([10, 100, 2_000, 3_000, -30])('refuses a workbook cut at byte %i', async (end) => {
     const file = await createXlsxFile([HEADER, CELLS]);
 
-    await expect(parseCatalog(file.subarray(0, 2_000))).rejects.toMatchObject({
+    await expect(parseCatalog(file.subarray(0, end))).rejects.toMatchObject({
       code: 'import_unreadable',
     });
   });

@@ -21,11 +21,11 @@ const DAY_COUNT_PATTERN =
 
 export type ParsedRow = { row: CatalogRow; warnings: RowWarning[] } | { error: RowError };
 
-/** Control characters, NUL included, and runs of white space become one space. */
+/** Drops invisible characters, NUL included, and turns each run of white space into one space. */
 function cleanText(cell: string): string {
   return cell
-    .replace(/[\u200b\ufeff\p{Surrogate}]/gu, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .replace(/[\u200b\ufeff\p{Surrogate}]|(?!\s)\p{Cc}/gu, '')
+    .replace(/\s+/g, ' ')
     .trim()
     .normalize();
 }

@@ -1,3 +1,4 @@
+import { addAbortSignal } from 'node:stream';
 import readExcelFile, { type CellValue } from 'read-excel-file/node';
 import { Parse, type Entry } from 'unzipper-esm';
 import { ProblemError } from '../../problem-error';
@@ -15,9 +16,11 @@ const MIN_ROUNDED_NUMBER = 1e15;
  */
 async function assertDecompressedSize(file: Buffer): Promise<void> {
   let byteCount = 0;
-  const entries: AsyncIterable<Entry> = Parse({ forceStream: true }).end(file);
-  for await (const entry of entries) {
-    for await (const chunk of entry as AsyncIterable<Buffer>) {
+  // In a truncated archive the parser fails, but leaves the current entry open for ever.
+  const controller = new AbortController();
+  const parser = Parse({ forceStream: true }).on('error', () => controller.abort());
+  for await (const entry of parser.end(file) as AsyncIterable<Entry>) {
+    for await (const chunk of addAbortSignal(controller.signal, entry) as AsyncIterable<Buffer>) {
       byteCount += chunk.length;
       if (byteCount > MAX_DECOMPRESSED_BYTES) {
         throw new ProblemError(

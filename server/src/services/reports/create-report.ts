@@ -1,5 +1,5 @@
 import type { Readable } from 'node:stream';
-import type { Queryable } from '../../db/database';
+import type { Database } from '../../db/database';
 import type { User } from '../../schemas/entities';
 import { requireRole, requireStore } from '../access';
 import type { Language } from '../../language';
@@ -26,7 +26,7 @@ export const SHEET_FACTORIES = {
 
 /** Checks access, and returns the workbook's bytes. Rows are queried as the stream is read. */
 export async function createReport(
-  db: Queryable,
+  db: Database,
   user: User,
   { type, storeId, language, ...period }: ReportParameters,
 ): Promise<Readable> {

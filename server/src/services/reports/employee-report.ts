@@ -1,4 +1,5 @@
 import { and, count, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
+import type { Queryable } from '../../db/database';
 import { actionLogs, cards, sections, terms, users } from '../../db/schema';
 import { isInPeriod, toLocalDateTime } from '../period';
 import type { Column, Sheet, SheetRow } from '../spreadsheet/write-workbook';
@@ -8,6 +9,7 @@ import {
   isAfter,
   readInBatches,
   REPORT_BATCH_SIZE,
+  selectUnparsed,
   TERM_FIELDS,
   type ReportRequest,
   type TermValues,
@@ -17,7 +19,7 @@ type Action = typeof actionLogs.$inferSelect.action;
 
 interface LoggedAction extends TermValues {
   id: number;
-  at: Date;
+  at: string;
   action: Action;
   localTime: string;
   userName: string;
@@ -80,14 +82,15 @@ async function* readSummary(request: ReportRequest): AsyncGenerator<SheetRow[]> 
 }
 
 function selectPage(
+  tx: Queryable,
   request: ReportRequest,
   last: LoggedAction | undefined,
 ): Promise<LoggedAction[]> {
-  return request.db
+  return tx
     .select({
       ...TERM_FIELDS,
       id: actionLogs.id,
-      at: actionLogs.at,
+      at: selectUnparsed(actionLogs.at),
       action: actionLogs.action,
       quantity: actionLogs.quantity,
       localTime: toLocalDateTime(actionLogs.at, request.store.timezone),
@@ -100,12 +103,11 @@ function selectPage(
     .innerJoin(users, eq(users.id, actionLogs.userId))
     .where(and(isReportedAction(request), last && isAfter(SORT_COLUMNS, [last.at, last.id])))
     .orderBy(...SORT_COLUMNS)
-    .limit(REPORT_BATCH_SIZE)
-    .execute();
+    .limit(REPORT_BATCH_SIZE);
 }
 
 function createCountColumn(header: string): Column {
-  return { header, width: header.length + 6, type: 'number' };
+  return { header, width: header.length + 7, type: 'number' };
 }
 
 /** A summary per person, and every action in the store during the period, oldest first. */
@@ -117,7 +119,7 @@ export function createEmployeeSheets(request: ReportRequest): Sheet[] {
       name: texts.sheets.summary,
       columns: [
         employeeColumn,
-        { header: texts.headers.role, width: 18, type: 'text' },
+        { header: texts.headers.role, width: 22, type: 'text' },
         { header: texts.headers.account, width: 20, type: 'text' },
         createCountColumn(texts.headers.actionCount),
         ...SUMMARY_ACTIONS.map((action) => createCountColumn(texts.actions[action])),
@@ -134,7 +136,8 @@ export function createEmployeeSheets(request: ReportRequest): Sheet[] {
         ...getTermColumns(texts),
       ],
       rowBatches: readInBatches<LoggedAction>(
-        (last) => selectPage(request, last),
+        request.db,
+        (tx, last) => selectPage(tx, request, last),
         (row) => [row.localTime, row.userName, texts.actions[row.action], ...getTermCells(row)],
       ),
     },

@@ -1,4 +1,5 @@
 import { and, between, eq } from 'drizzle-orm';
+import type { Queryable } from '../../db/database';
 import { cards, isOpenTerm, sections, terms, users } from '../../db/schema';
 import type { Sheet } from '../spreadsheet/write-workbook';
 import {
@@ -21,10 +22,11 @@ interface ExpiringTerm extends TermValues {
 const SORT_COLUMNS = [terms.expiryDate, sections.sortOrder, cards.title, terms.id];
 
 function selectPage(
-  { db, store, period }: ReportRequest,
+  tx: Queryable,
+  { store, period }: ReportRequest,
   last: ExpiringTerm | undefined,
 ): Promise<ExpiringTerm[]> {
-  return db
+  return tx
     .select({
       ...TERM_FIELDS,
       id: terms.id,
@@ -45,8 +47,7 @@ function selectPage(
       ),
     )
     .orderBy(...SORT_COLUMNS)
-    .limit(REPORT_BATCH_SIZE)
-    .execute();
+    .limit(REPORT_BATCH_SIZE);
 }
 
 /** The store's open terms that expire in the period, by date and then in floor order. */
@@ -60,7 +61,8 @@ export function createExpiringSheets(request: ReportRequest): Sheet[] {
         { header: texts.headers.addedBy, width: 26, type: 'text' },
       ],
       rowBatches: readInBatches<ExpiringTerm>(
-        (last) => selectPage(request, last),
+        request.db,
+        (tx, last) => selectPage(tx, request, last),
         (term) => [...getTermCells(term), term.userName],
       ),
     },

@@ -62,7 +62,7 @@ const RUSSIAN: ReportTexts = {
     remove: 'Снято',
     delete: 'Удалено',
   },
-  roles: { admin: 'Администратор', manager: 'Управляющий', worker: 'Сотрудник' },
+  roles: { admin: 'Администратор сети', manager: 'Управляющий', worker: 'Сотрудник' },
   accounts: { active: 'Активна', deactivated: 'Отключена' },
 };
 

@@ -1,4 +1,5 @@
 import { and, eq, isNull } from 'drizzle-orm';
+import type { Queryable } from '../../db/database';
 import { cards, sections, terms, users } from '../../db/schema';
 import { isInPeriod, toLocalDateTime } from '../period';
 import type { Sheet } from '../spreadsheet/write-workbook';
@@ -8,6 +9,7 @@ import {
   isAfter,
   readInBatches,
   REPORT_BATCH_SIZE,
+  selectUnparsed,
   TERM_FIELDS,
   type ReportRequest,
   type TermValues,
@@ -16,7 +18,7 @@ import {
 interface RemovedTerm extends TermValues {
   id: string;
   barcode: string | null;
-  closedAt: Date | null;
+  closedAt: string;
   localTime: string;
   userName: string;
 }
@@ -24,16 +26,17 @@ interface RemovedTerm extends TermValues {
 const SORT_COLUMNS = [terms.closedAt, terms.id];
 
 function selectPage(
-  { db, store, period }: ReportRequest,
+  tx: Queryable,
+  { store, period }: ReportRequest,
   last: RemovedTerm | undefined,
 ): Promise<RemovedTerm[]> {
-  return db
+  return tx
     .select({
       ...TERM_FIELDS,
       id: terms.id,
       quantity: terms.quantity,
       barcode: cards.barcode,
-      closedAt: terms.closedAt,
+      closedAt: selectUnparsed(terms.closedAt),
       localTime: toLocalDateTime(terms.closedAt, store.timezone),
       userName: users.displayName,
     })
@@ -51,8 +54,7 @@ function selectPage(
       ),
     )
     .orderBy(...SORT_COLUMNS)
-    .limit(REPORT_BATCH_SIZE)
-    .execute();
+    .limit(REPORT_BATCH_SIZE);
 }
 
 /** The terms removed from the store's shelves in the period, oldest first. */
@@ -68,7 +70,8 @@ export function createWriteOffSheets(request: ReportRequest): Sheet[] {
         { header: texts.headers.barcode, width: 19, type: 'text' },
       ],
       rowBatches: readInBatches<RemovedTerm>(
-        (last) => selectPage(request, last),
+        request.db,
+        (tx, last) => selectPage(tx, request, last),
         (term) => [term.localTime, term.userName, ...getTermCells(term), term.barcode],
       ),
     },

@@ -29,20 +29,25 @@ export interface WorkbookOptions {
   maxRowsPerSheet?: number;
 }
 
-// Few enough that zlib, which takes one chunk per event-loop turn, keeps up with the writer.
-const ROWS_PER_TURN = 100;
+// Each database round trip of another request, and each zlib chunk, waits for one such turn.
+const ROWS_PER_TURN = 25;
 const DATE_FORMATS: Record<Language, string> = { en: 'yyyy-mm-dd', ru: 'dd\\.mm\\.yyyy' };
 const HEADER_STYLE: Partial<ExcelJS.Style> = {
   font: { name: 'Calibri', size: 11, bold: true, color: { argb: 'FFFFFFFF' } },
   fill: { type: 'pattern', pattern: 'solid', fgColor: { argb: 'FF1C7455' } },
-  alignment: { vertical: 'middle', horizontal: 'left', indent: 1 },
 };
+
+/** The wider right indent keeps a header clear of its filter button. */
+function getAlignment(type: Column['type']): Partial<ExcelJS.Alignment> {
+  return type === 'number'
+    ? { vertical: 'middle', horizontal: 'right', indent: 2 }
+    : { vertical: 'middle', horizontal: 'left', indent: 1 };
+}
 
 function getCellStyle(type: Column['type'], language: Language): Partial<ExcelJS.Style> {
   const dateFormat = DATE_FORMATS[language];
   const formats = { text: '@', number: '#,##0', date: dateFormat, dateTime: `${dateFormat} hh:mm` };
-  const horizontal = type === 'number' ? 'right' : 'left';
-  return { numFmt: formats[type], alignment: { horizontal, indent: 1 } };
+  return { numFmt: formats[type], alignment: getAlignment(type) };
 }
 
 /** Spreadsheets decode `_x0041_` as "A", and XML cannot hold U+FFFE or U+FFFF. */
@@ -74,7 +79,9 @@ function addWorksheet(
   }));
   const headerRow = worksheet.addRow(columns.map(({ header }) => header));
   headerRow.height = 22;
-  headerRow.eachCell((cell) => (cell.style = HEADER_STYLE));
+  columns.forEach(({ type }, index) => {
+    headerRow.getCell(index + 1).style = { ...HEADER_STYLE, alignment: getAlignment(type) };
+  });
   headerRow.commit();
   return worksheet;
 }

@@ -1,3 +1,4 @@
+import { addDays } from '@shelfround/domain';
 import { and, count, desc, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { cards, sections, stores, terms } from '../../db/schema';
@@ -30,6 +31,12 @@ function isSelected({ isSelectedStore, period }: TermSelection): SQL | undefined
   return and(
     isSelectedStore,
     isNull(terms.deletedAt),
+    // Constant bounds that hold in every time zone spare the exact test for most of the history.
+    isInPeriod(
+      terms.closedAt,
+      { from: addDays(period.from, -1), to: addDays(period.to, 1) },
+      'UTC',
+    ),
     isInPeriod(terms.closedAt, period, stores.timezone),
   );
 }
