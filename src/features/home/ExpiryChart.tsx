@@ -38,7 +38,11 @@ export function ExpiryChart(): ReactElement {
           {t('common.terms', { count: totalCount })}
         </AppText>
       </View>
-      <BarChart bars={dayCounts.map(createBar)} />
+      {totalCount > 0 ? (
+        <BarChart bars={dayCounts.map(createBar)} />
+      ) : (
+        <AppText color="textSecondary">{t('home.chart.empty')}</AppText>
+      )}
     </Card>
   );
 }

@@ -28,7 +28,7 @@ export const home = {
     discountCount: 'Discount',
     expiringSoonCount: 'In 7 days',
   },
-  chart: { title: 'Expiring by day', today: 'Today' },
+  chart: { title: 'Expiring by day', today: 'Today', empty: 'Nothing expires in the next 7 days.' },
   firstSteps: {
     title: 'First steps',
     Scan: { title: 'Scan an item', detail: 'Record its expiry date' },

@@ -30,7 +30,11 @@ export const home = {
     discountCount: 'Уценка',
     expiringSoonCount: 'За 7 дней',
   },
-  chart: { title: 'Истекает по дням', today: 'Сег.' },
+  chart: {
+    title: 'Истекает по дням',
+    today: 'Сег.',
+    empty: 'В ближайшие 7 дней ничего не истекает.',
+  },
   firstSteps: {
     title: 'Первые шаги',
     Scan: { title: 'Отсканируйте товар', detail: 'Запишите его срок годности' },
