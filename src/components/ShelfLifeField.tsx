@@ -27,6 +27,10 @@ export function isShelfLifeInputValid(input: ShelfLifeInput): boolean {
   return input.amountText === '' || parseShelfLifeInput(input) !== null;
 }
 
+export function isSameShelfLife(left?: ShelfLife | null, right?: ShelfLife | null): boolean {
+  return left?.amount === right?.amount && left?.unit === right?.unit;
+}
+
 interface ShelfLifeFieldProps {
   value: ShelfLifeInput;
   hint: string;
@@ -74,8 +78,8 @@ export function ShelfLifeField({ value, hint, onChange }: ShelfLifeFieldProps): 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   amount: { width: 72 },
   input: { paddingHorizontal: spacing.xs, textAlign: 'center' },
-  units: { flex: 1 },
+  units: { flexGrow: 1, maxWidth: '100%' },
 });

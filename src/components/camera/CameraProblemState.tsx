@@ -27,18 +27,21 @@ export function CameraProblemState({ problem, access }: CameraProblemStateProps)
       title={t(`scan.camera.${problem}.title`)}
       message={t(`scan.camera.${problem}.message`)}
     >
+      {problem === 'requestable' && (
+        <Button label={t('scan.camera.continue')} onPress={access.requestPermission} />
+      )}
       {problem === 'denied' && (
         <Button label={t('common.openSettings')} onPress={access.openSettings} />
       )}
-      {problem === 'camera_failed' && (
-        <Button icon="refresh" label={t('common.retry')} onPress={() => access.setError(null)} />
-      )}
-      {access.canRequest && problem !== 'camera_failed' && (
+      {problem === 'denied' && access.canRequest && (
         <Button
-          variant={problem === 'requestable' ? 'primary' : 'outline'}
-          label={t('scan.camera.allow')}
+          variant="outline"
+          label={t('scan.camera.askAgain')}
           onPress={access.requestPermission}
         />
+      )}
+      {problem === 'camera_failed' && (
+        <Button icon="refresh" label={t('common.retry')} onPress={() => access.setError(null)} />
       )}
     </EmptyState>
   );

@@ -19,7 +19,7 @@ export function ViewfinderShade(): ReactElement {
             <Stop offset="0" stopColor={background} stopOpacity={0.9} />
             <Stop offset="0.3" stopColor={background} stopOpacity={0} />
             <Stop offset="0.62" stopColor={background} stopOpacity={0} />
-            <Stop offset="1" stopColor={background} stopOpacity={0.9} />
+            <Stop offset="0.9" stopColor={background} stopOpacity={0.95} />
           </LinearGradient>
         </Defs>
         <Rect width="100%" height="100%" fill="url(#shade)" />

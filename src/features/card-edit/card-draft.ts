@@ -1,8 +1,11 @@
+import { getVariableMeasurePrefix } from '@shelfround/domain';
 import type { Card } from '../../api/types';
+import { getChangedFields } from '../../components/changed-fields';
+import { isSameShelfLife } from '../../components/ShelfLifeField';
 import type { OpenStore } from '../../context';
 import type { CardEditParams } from '../../navigation/entry-screens';
 import type { Operation } from '../../sync/types';
-import { getChangedFields, toCardFields, toCardValues, type CardValues } from './card-values';
+import { toCardFields, toCardValues, type CardValues } from './card-values';
 
 /** What is fixed when the form opens. The ids make a repeated save apply once. */
 export interface CardDraft {
@@ -38,13 +41,30 @@ export function createCardDraft(
   return { cardId, original, initialValues, fieldsOpId: createId(), photoOpId: createId() };
 }
 
+/** Returns another card that has the same barcode, or that claims the same scale labels. */
+export function findDuplicateCard(
+  { engine, shelf }: OpenStore,
+  cardId: string,
+  { barcode, prefixLength }: Pick<CardValues, 'barcode' | 'prefixLength'>,
+): Card | undefined {
+  if (barcode.trim() === '') return undefined;
+  const prefix = prefixLength && getVariableMeasurePrefix(barcode, prefixLength);
+  const prefixCards = prefix ? shelf.findCardsSharingPrefix(barcode) : [];
+  return [
+    shelf.findCardByExactBarcode(barcode),
+    ...prefixCards.filter((card) => card.variableMeasurePrefix === prefix),
+  ].find((card) => card && card.id !== engine.resolveId(cardId));
+}
+
+/** An update carries only the changed fields, which keeps a colleague's edit of the others. */
 export function getCardOperations(draft: CardDraft, values: CardValues): Operation[] {
   const { cardId: id, original, fieldsOpId: clientOpId } = draft;
   const fields = toCardFields(values);
   const operations: Operation[] = [];
 
   if (original) {
-    const changedFields = getChangedFields(original, fields);
+    if (isSameShelfLife(fields.shelfLife, original.shelfLife)) delete fields.shelfLife;
+    const changedFields = getChangedFields(fields, original);
     if (Object.keys(changedFields).length > 0) {
       operations.push({ type: 'updateCard', clientOpId, id, fields: changedFields });
     }

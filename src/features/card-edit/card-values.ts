@@ -64,14 +64,3 @@ export function toCardFields(values: CardValues): CardFields {
       prefixLength === null ? null : getVariableMeasurePrefix(barcode, prefixLength),
   };
 }
-
-/** Sending only what the user changed keeps a colleague's concurrent edit of another field. */
-export function getChangedFields(original: CardFields, fields: CardFields): Partial<CardFields> {
-  const originalFields = toCardFields(toCardValues(original));
-  return Object.fromEntries(
-    Object.entries(fields).filter(
-      ([name, value]) =>
-        JSON.stringify(value) !== JSON.stringify(originalFields[name as keyof CardFields]),
-    ),
-  );
-}

@@ -9,7 +9,7 @@ import { useSaveOperations } from '../../components/use-save-operations';
 import { useOpenStore, usePlatform, useShelfQuery, useShowToast } from '../../context';
 import type { CardEditParams } from '../../navigation/entry-screens';
 import type { MainScreenProps } from '../../navigation/routes';
-import { getCardOperations, type CardDraft } from './card-draft';
+import { findDuplicateCard, getCardOperations, type CardDraft } from './card-draft';
 import { createCardSchema, type CardValues } from './card-values';
 import { useProductLookup, type LookupStatus } from './use-product-lookup';
 
@@ -31,7 +31,7 @@ export function useCardForm(draft: CardDraft, params: CardEditParams): CardForm 
   const navigation = useNavigation<MainScreenProps<'CardEdit'>['navigation']>();
   const leaveScreen = useLeaveScreen();
   const showToast = useShowToast();
-  const { engine } = useOpenStore();
+  const openStore = useOpenStore();
   const { photos, crashReporter } = usePlatform();
   const { error, saveOperations } = useSaveOperations();
   const [isAskingAboutDuplicate, setIsAskingAboutDuplicate] = useState(false);
@@ -40,11 +40,13 @@ export function useCardForm(draft: CardDraft, params: CardEditParams): CardForm 
     resolver: zodResolver(createCardSchema(t)),
   });
   const lookupStatus = useProductLookup(params.barcode, form);
-  const [barcode, photoId] = useWatch({ control: form.control, name: ['barcode', 'photoId'] });
-  const duplicateCard = useShelfQuery((shelf) => {
-    const card = barcode.trim() === '' ? undefined : shelf.findCardByExactBarcode(barcode);
-    return card?.id === engine.resolveId(draft.cardId) ? undefined : card;
+  const [barcode, prefixLength, photoId] = useWatch({
+    control: form.control,
+    name: ['barcode', 'prefixLength', 'photoId'],
   });
+  const duplicateCard = useShelfQuery(() =>
+    findDuplicateCard(openStore, draft.cardId, { barcode, prefixLength }),
+  );
 
   // The queue takes over a saved photo. One that is replaced or abandoned is deleted here.
   const isSaved = useRef(false);
@@ -80,7 +82,7 @@ export function useCardForm(draft: CardDraft, params: CardEditParams): CardForm 
 
   return {
     form,
-    lookupStatus,
+    lookupStatus: barcode === params.barcode ? lookupStatus : null,
     duplicateCard,
     isAskingAboutDuplicate,
     error,

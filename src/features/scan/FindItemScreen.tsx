@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,6 +10,7 @@ import {
   SearchField,
 } from '../../components';
 import { CardRow } from '../../components/CardRow';
+import { LongList } from '../../components/LongList';
 import { useShelfQuery } from '../../context';
 import type { MainScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
@@ -27,7 +27,7 @@ export function FindItemScreen({ navigation }: MainScreenProps<'FindItem'>): Rea
 
   return (
     <Screen
-      scrollable={cards.length === 0}
+      scrollable={false}
       header={
         <>
           <ScreenHeader title={t('scan.findItem')} />
@@ -36,6 +36,7 @@ export function FindItemScreen({ navigation }: MainScreenProps<'FindItem'>): Rea
             value={query}
             onChangeText={setQuery}
             autoFocus
+            style={styles.search}
           />
         </>
       }
@@ -48,32 +49,28 @@ export function FindItemScreen({ navigation }: MainScreenProps<'FindItem'>): Rea
         />
       }
     >
-      {cards.length === 0 ? (
-        <EmptyState
-          icon={text ? 'search-outline' : 'cube-outline'}
-          title={t(text ? 'scan.find.noMatchTitle' : 'scan.find.emptyTitle')}
-          message={t(text ? 'scan.find.noMatchMessage' : 'scan.find.emptyMessage')}
-        />
-      ) : (
-        <FlashList
-          data={cards}
-          keyExtractor={(card) => card.id}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={styles.list}
-          renderItem={({ item: card, index }) => (
-            <CardSegment isFirst={index === 0} isLast={index === cards.length - 1}>
-              <CardRow
-                card={card}
-                onPress={() => navigation.replace('TermEntry', { cardId: card.id })}
-              />
-            </CardSegment>
-          )}
-        />
-      )}
+      <LongList
+        items={cards}
+        scrollKey={query}
+        emptyState={
+          <EmptyState
+            icon={text ? 'search-outline' : 'cube-outline'}
+            title={t(text ? 'scan.find.noMatchTitle' : 'scan.find.emptyTitle')}
+            message={t(text ? 'scan.find.noMatchMessage' : 'scan.find.emptyMessage')}
+          />
+        }
+        keyExtractor={(card) => card.id}
+        renderItem={({ item: card, index }) => (
+          <CardSegment isFirst={index === 0} isLast={index === cards.length - 1}>
+            <CardRow
+              card={card}
+              onPress={() => navigation.replace('TermEntry', { cardId: card.id })}
+            />
+          </CardSegment>
+        )}
+      />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ list: { paddingVertical: spacing.md } });
+const styles = StyleSheet.create({ search: { marginBottom: spacing.md } });

@@ -6,7 +6,8 @@ import type { MainScreenProps } from '../../navigation/routes';
 
 /**
  * An invisible field that holds the focus while mounted, for scanners that type a code and Enter.
- * It is uncontrolled, because such a scanner types faster than React renders.
+ * It is uncontrolled, because such a scanner types faster than React renders. Render it
+ * before the screen's content, which then covers it and takes the touches.
  */
 export function HardwareScannerInput({ onCode }: { onCode: (text: string) => void }): ReactElement {
   const { t } = useTranslation();
@@ -42,5 +43,5 @@ export function HardwareScannerInput({ onCode }: { onCode: (text: string) => voi
 }
 
 const styles = StyleSheet.create({
-  input: { position: 'absolute', width: 48, height: 48, opacity: 0, pointerEvents: 'none' },
+  input: { position: 'absolute', width: 48, height: 48, opacity: 0 },
 });

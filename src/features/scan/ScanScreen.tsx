@@ -30,6 +30,7 @@ export function ScanScreen({ navigation, route }: MainScreenProps<'Scan'>): Reac
 
   return (
     <>
+      {isFocused && !isTyping && <HardwareScannerInput onCode={handleHardwareCode} />}
       <CameraLayout
         title={t('scan.title')}
         access={access}
@@ -52,11 +53,11 @@ export function ScanScreen({ navigation, route }: MainScreenProps<'Scan'>): Reac
         )}
         onClose={navigation.goBack}
       >
-        {savedEntry && (
+        <View style={access.status === 'granted' && styles.savedSlot}>
           <ColorSchemeContext value={appColorScheme}>
-            <SavedCard key={savedEntry.clientOpId} entry={savedEntry} />
+            {savedEntry && <SavedCard key={savedEntry.clientOpId} entry={savedEntry} />}
           </ColorSchemeContext>
-        )}
+        </View>
         <View style={styles.actions}>
           <Button
             variant="muted"
@@ -74,7 +75,6 @@ export function ScanScreen({ navigation, route }: MainScreenProps<'Scan'>): Reac
           />
         </View>
       </CameraLayout>
-      {isFocused && !isTyping && <HardwareScannerInput onCode={handleHardwareCode} />}
       {isTyping && (
         <ManualEntrySheet onSubmit={handleTypedText} onClose={() => setIsTyping(false)} />
       )}
@@ -83,6 +83,8 @@ export function ScanScreen({ navigation, route }: MainScreenProps<'Scan'>): Reac
 }
 
 const styles = StyleSheet.create({
+  // Reserved, so that the aiming frame stays in place when the first confirmation appears.
+  savedSlot: { minHeight: 74 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1, paddingHorizontal: spacing.md },
 });

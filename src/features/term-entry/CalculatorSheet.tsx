@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { Card } from '../../api/types';
 import { AppText, Button, Chip, ChipRow, ErrorBanner, SelectField, Sheet } from '../../components';
 import {
+  isSameShelfLife,
   parseShelfLifeInput,
   ShelfLifeField,
   toShelfLifeInput,
@@ -69,7 +70,7 @@ export function CalculatorSheet({
 
   function applyDate(): void {
     if (!shelfLife || !expiryDate) return;
-    if (shelfLife.amount === card.shelfLife?.amount && shelfLife.unit === card.shelfLife.unit) {
+    if (isSameShelfLife(shelfLife, card.shelfLife)) {
       onDate(expiryDate);
       return;
     }

@@ -19,9 +19,6 @@ interface Note {
 function getNotes(t: TFunction, { row, problem, existingQuantity }: TermForm): Note[] {
   const formatPieces = (count: number): string => t('common.pieces', { count });
   const notes: Note[] = [];
-  if (row.dateSource) {
-    notes.push({ icon: 'barcode-outline', text: t(`termEntry.notes.${row.dateSource}`) });
-  }
   if (row.isRecount && row.baseTerm) {
     const pieces = formatPieces(row.baseTerm.quantity);
     notes.push({ icon: 'sync-outline', text: t('termEntry.notes.recount', { pieces }) });
@@ -68,7 +65,14 @@ export function DateCard({ form, productionDate }: DateCardProps): ReactElement 
             <ExpiryStatusBadge card={form.card} expiryDate={expiryDate} />
           )}
         </View>
-        <DateDigits digits={row.dateDigits} />
+        <View style={styles.digitsRow}>
+          <DateDigits digits={row.dateDigits} />
+          {row.dateSource && (
+            <AppText variant="label" color="primary" align="right" style={styles.source}>
+              {t(`termEntry.notes.${row.dateSource}`)}
+            </AppText>
+          )}
+        </View>
         <AppText aria-live="polite" variant="caption" color={isError ? 'danger' : 'textSecondary'}>
           {description}
         </AppText>
@@ -113,6 +117,13 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
+  digitsRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  source: { flexGrow: 1, flexBasis: 96, paddingRight: spacing.xs },
   note: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   noteText: { flex: 1 },
 }));

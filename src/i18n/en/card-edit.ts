@@ -11,8 +11,8 @@ export const cardEdit = {
   sectionDiscount: '−{{percent}}% from {{days}} before expiry',
   saved: 'Item saved',
   missing: {
-    title: 'This item was deleted',
-    message: 'Scan the package again to add it back.',
+    title: 'This item isn’t in the catalog',
+    message: 'It was deleted or couldn’t be saved. Scan the package to add it again.',
   },
   photo: {
     title: 'Item photo',
@@ -29,7 +29,7 @@ export const cardEdit = {
   },
   shelfLife: {
     label: 'Shelf life',
-    hint: 'With it, the production date is enough to get the expiry date.',
+    hint: 'Optional. Turns a production date into an expiry date.',
     invalid: 'Enter a whole number from {{min, number}} to {{max, number}}.',
     hours: 'Hours',
     days: 'Days',

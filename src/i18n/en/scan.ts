@@ -11,7 +11,8 @@ export const scan = {
     torchOff: 'Turn the torch off',
     takePhoto: 'Take photo',
     photoFailed: 'The photo didn’t work out. Try again.',
-    allow: 'Allow camera',
+    continue: 'Continue',
+    askAgain: 'Ask again',
     requestable: {
       title: 'Let the camera do the typing',
       message:

@@ -37,7 +37,7 @@ export const termEntry = {
   },
   notes: {
     barcode: 'Read from the barcode',
-    barcodeShelfLife: 'From the barcode’s production date and the shelf life',
+    barcodeShelfLife: 'Worked out from the barcode',
     total: '{{existing}} already on this date · {{total}} in total',
     recount: 'Was {{pieces}}. Type how many you count now.',
   },

@@ -11,7 +11,8 @@ export const scan = {
     torchOff: 'Выключить фонарик',
     takePhoto: 'Сделать снимок',
     photoFailed: 'Снимок не получился. Попробуйте ещё раз.',
-    allow: 'Разрешить камеру',
+    continue: 'Продолжить',
+    askAgain: 'Спросить ещё раз',
     requestable: {
       title: 'Камера вместо ручного ввода',
       message:

@@ -43,7 +43,7 @@ export const termEntry = {
   },
   notes: {
     barcode: 'Прочитано из штрихкода',
-    barcodeShelfLife: 'По дате изготовления из штрихкода и сроку хранения',
+    barcodeShelfLife: 'Рассчитано по штрихкоду',
     total: 'На эту дату уже {{existing}} · всего {{total}}',
     recount: 'Было {{pieces}} Введите, сколько сейчас.',
   },
