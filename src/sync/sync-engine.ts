@@ -57,7 +57,7 @@ export class SessionSyncEngine implements SyncEngine {
       photos,
       user,
       initialState: options.queueState,
-      evictCache: () => this.cacheWriter.evict(),
+      evictCache: () => this.cacheWriter.freeSpace(),
     });
 
     this.options = options;
@@ -159,7 +159,7 @@ export class SessionSyncEngine implements SyncEngine {
     this.photoLoop.stop();
     this.hub.setStoreId(null);
     await this.actions.releaseHeldOperations();
-    await this.cacheWriter.flush();
+    await this.cacheWriter.close();
     await this.queue.close();
   }
 

@@ -8,7 +8,7 @@ import type { LoadedCache } from './cache-storage';
 import type { Replica } from './replica';
 
 export const SAVE_DELAY_MS = 1_000;
-const SAVE_DELAY_AFTER_FAILURE_MS = 5 * 60_000;
+export const SAVE_DELAY_AFTER_FAILURE_MS = 5 * 60_000;
 
 interface CacheWriterOptions {
   storage: KeyValueStorage;
@@ -26,6 +26,7 @@ export class CacheWriter {
   private storedReplica: Replica | null;
   private cancelTimer: CancelTimer | null = null;
   private hasFailed = false;
+  private isClosed = false;
 
   constructor(options: CacheWriterOptions) {
     this.options = options;
@@ -33,6 +34,7 @@ export class CacheWriter {
   }
 
   scheduleSave(): void {
+    if (this.isClosed) return;
     const delayMs = this.hasFailed ? SAVE_DELAY_AFTER_FAILURE_MS : SAVE_DELAY_MS;
     this.cancelTimer ??= this.options.clock.startTimer(() => void this.flush(), delayMs);
   }
@@ -47,6 +49,18 @@ export class CacheWriter {
     });
   }
 
+  close(): Promise<void> {
+    this.isClosed = true;
+    return this.flush();
+  }
+
+  /** For a full disk: the server can restore the cache but not the queue. A later save retries. */
+  freeSpace(): Promise<void> {
+    this.hasFailed = true;
+    this.scheduleSave();
+    return this.evict();
+  }
+
   /** Deletes the stored cache. The next save writes every shard. */
   evict(): Promise<void> {
     this.storedReplica = null;
@@ -58,9 +72,7 @@ export class CacheWriter {
       await this.save();
       this.hasFailed = false;
     } catch {
-      // The disk is full. The server can restore the cache but not the queue, so free the space.
-      this.hasFailed = true;
-      await this.evict().catch(() => undefined);
+      await this.freeSpace().catch(() => undefined);
       void this.options.queue.update((state) => dropJournalEntries(state, state.journal));
     }
   }

@@ -8,6 +8,7 @@ import {
   saveCache,
 } from '../../../dev/testing/sync-fixture';
 import type { TestPhone } from '../../../dev/testing/test-phone';
+import { SAVE_DELAY_AFTER_FAILURE_MS } from '../cache/cache-writer';
 
 function findKey(phone: TestPhone, prefix: string): string {
   return [...phone.storage.values.keys()].find((key) => key.startsWith(prefix)) ?? '';
@@ -129,6 +130,21 @@ it('gives up the cache to save an operation on a full disk', async () => {
   await restartOffline(phone);
 
   expect(phone.status.queuedOperations).toHaveLength(1);
+});
+
+it('saves the cache again once the disk has room', async () => {
+  const { phone, buildCreateTerm } = await createSyncFixture();
+  phone.network.setConnected(false);
+  await saveCache(phone);
+  phone.storage.setCapacity([...phone.storage.values.values()].join('').length);
+  await phone.engine.enqueue(buildCreateTerm());
+
+  phone.storage.setCapacity(Infinity);
+  phone.clock.advanceTime(SAVE_DELAY_AFTER_FAILURE_MS);
+  await flushPromises();
+  await restartOffline(phone);
+
+  expect(phone.status.phase).toBe('ready');
 });
 
 it('rejects an operation that cannot be stored, and does not show it', async () => {
