@@ -9,7 +9,7 @@ import type { Catalog } from './types';
 // Resolves to the TypeScript source under tsx, and to its own entry of the bundle in dist/.
 const READER_MODULE = new URL('./reader-process', import.meta.url);
 const READER_HEAP_MEGABYTES = 512;
-const READER_TIMEOUT_MS = 60_000;
+const READER_TIMEOUT_MS = 120_000;
 
 export function assertFileSize(byteCount: number): void {
   if (byteCount > LIMITS.importBytes) {

@@ -36,7 +36,10 @@ async function recheckSubscription(
  * Asks the stores about every purchase last checked a day ago, ended ones included, since those can
  * be renewed outside the app. A purchase whose store does not answer keeps its state and stays due.
  */
-export async function recheckSubscriptions(context: SubscriptionContext): Promise<void> {
+export async function recheckSubscriptions(
+  context: SubscriptionContext,
+  signal?: AbortSignal,
+): Promise<void> {
   const dueBefore = new Date(context.clock().getTime() - RECHECK_INTERVAL_MS);
   const rows = await context.db
     .select()
@@ -44,6 +47,7 @@ export async function recheckSubscriptions(context: SubscriptionContext): Promis
     .where(lte(storeSubscriptions.checkedAt, dueBefore))
     .orderBy(storeSubscriptions.checkedAt);
   for (const row of rows) {
+    if (signal?.aborted) return;
     await recheckSubscription(context, row).catch((error: unknown) => {
       const { chainId, platform } = row;
       context.logger.error({ err: error, chainId, platform }, 'Subscription recheck failed');
