@@ -1,7 +1,8 @@
+import { getSearchTokens, matchesSearchTokens } from '@shelfround/domain';
 import type { Card } from '../../api/types';
 import { CardIndex } from './card-index';
 import { CardMultimap } from './card-multimap';
-import { filterBySearch, getSearchText } from './search-text';
+import { getSearchText } from './search-text';
 import { compareText, insertSorted, removeSorted } from './sorted-arrays';
 
 interface Entry {
@@ -20,8 +21,13 @@ export class CardSearchIndex extends CardIndex {
 
   searchCards(query: string): Card[] {
     this.indexRemainingCards();
+    const tokens = getSearchTokens(query);
+    const cards: Card[] = [];
+    this.sortedEntries.forEach(({ card, searchText }) => {
+      if (matchesSearchTokens(searchText, tokens)) cards.push(card);
+    });
+
     const plu = query.trim();
-    const cards = filterBySearch(this.sortedEntries, query).map(({ card }) => card);
     const exactMatches = this.cardsByPlu.getCards(plu);
     if (exactMatches.length === 0) return cards;
     return exactMatches.concat(cards.filter((card) => card.plu !== plu));

@@ -12,6 +12,7 @@ export class TermIndex {
   /** A term whose card has not arrived yet is left out. */
   readonly openTerms = new UrgencyGroups();
   readonly closedTodayTerms = new Map<string, ShelfTerm>();
+  private readonly termsWithoutCard = new Map<string, Term>();
   private readonly removalLeadDays: number;
 
   constructor(
@@ -24,14 +25,11 @@ export class TermIndex {
   }
 
   updateTerms(change: Pick<ChangedIds, 'terms' | 'cards'>): void {
-    const termIds = new Set(change.terms);
-    if (change.cards.size > 0) {
-      this.data.terms.forEach((term) => {
-        if (change.cards.has(term.itemId)) termIds.add(term.id);
-      });
+    const termIds = new Set([...change.terms, ...this.getTermIdsOfCards(change.cards)]);
+    for (const termId of termIds) {
+      this.closedTodayTerms.delete(termId);
+      this.termsWithoutCard.delete(termId);
     }
-
-    for (const termId of termIds) this.closedTodayTerms.delete(termId);
     this.openTerms.removeTerms(termIds);
     this.addTerms([...termIds].flatMap((termId) => this.data.terms.get(termId) ?? []));
   }
@@ -56,12 +54,23 @@ export class TermIndex {
     };
   }
 
+  private getTermIdsOfCards(cardIds: ReadonlySet<string>): string[] {
+    if (cardIds.size === 0) return [];
+    const openTerms = [...cardIds].flatMap((cardId) => this.openTerms.getTermsOfCard(cardId));
+    return [...openTerms, ...this.closedTodayTerms.values()]
+      .map(({ term }) => term)
+      .concat([...this.termsWithoutCard.values()])
+      .filter(({ itemId }) => cardIds.has(itemId))
+      .map(({ id }) => id);
+  }
+
   private addTerms(terms: readonly Term[]): void {
     const openTerms: ShelfTerm[] = [];
     for (const term of terms) {
       const card = this.data.cards.get(term.itemId);
-      if (!card) continue;
-      if (isOpenStatus(term.status)) {
+      if (!card) {
+        this.termsWithoutCard.set(term.id, term);
+      } else if (isOpenStatus(term.status)) {
         openTerms.push(this.evaluateTerm(term, card));
       } else if (this.day.includesInstant(term.closedAt)) {
         this.closedTodayTerms.set(term.id, this.evaluateTerm(term, card));
