@@ -37,7 +37,9 @@ export function startJobs(context: SubscriptionContext): Jobs {
       recomputeDueStores(context, signal),
     ),
     repeatJob('recheck_subscriptions', SUBSCRIPTION_INTERVAL_MS, () =>
-      runExclusively(context.db, 'recheck_subscriptions', () => recheckSubscriptions(context)),
+      runExclusively(context.db, 'recheck_subscriptions', () =>
+        recheckSubscriptions(context, signal),
+      ),
     ),
   ];
 

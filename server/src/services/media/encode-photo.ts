@@ -8,6 +8,9 @@ const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 
 export const PHOTO_CONTENT_TYPE = 'image/jpeg';
 
+// No photo is decoded twice, and a cached decoder keeps its memory.
+sharp.cache(false);
+
 export interface EncodedPhoto {
   image: Buffer;
   thumbnail: Buffer;
