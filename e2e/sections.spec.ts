@@ -35,6 +35,16 @@ test('a section moves to the start of the floor order', async ({ openPhone }) =>
   await expect(getRow(page, 'Frozen')).toHaveText(/^1Frozen\d+ items/);
 });
 
+test('saving a section without a change succeeds', async ({ openPhone }) => {
+  const page = await openPhone(DEMO_LOGINS.admin);
+  await openMoreEntry(page, 'Sections & discounts');
+  await getRow(page, 'Dairy').click();
+
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByText('Dairy saved')).toBeVisible();
+});
+
 test('a section without items is deleted', async ({ openPhone }) => {
   const page = await openPhone(DEMO_LOGINS.admin);
   await openMoreEntry(page, 'Sections & discounts');

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasProblemCode } from '../api/has-problem-code';
 import { Button } from './Button';
 import { OnlineOnlyBanner } from './ConnectionBanner';
 import { DiscardGuard } from './DiscardGuard';
@@ -30,6 +31,8 @@ export function ServerFormScreen({
   children,
 }: ServerFormScreenProps): ReactElement {
   const { t } = useTranslation();
+  // That refusal opens the upgrade prompt. A banner would still be there after the upgrade.
+  const isPlanLimit = hasProblemCode(submission.error, 'plan_limit_reached');
   return (
     <Screen
       header={
@@ -40,7 +43,7 @@ export function ServerFormScreen({
       }
       footer={
         <>
-          <ErrorBanner error={submission.error} />
+          {!isPlanLimit && <ErrorBanner error={submission.error} />}
           <Button
             label={submitLabel ?? t('common.save')}
             loading={submission.isSaving}

@@ -1,10 +1,10 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { getResponseData } from '../api/get-response-data';
 import type { ApiClient } from '../api/types';
-import { useClient, useOpenStore } from '../context';
+import { useClient, useOpenStore, usePlatform } from '../context';
 import { useClientOpId } from './use-client-op-id';
 
-type SendWrite<Input, Result> = (
+export type SendWrite<Input, Result> = (
   api: ApiClient,
   input: Input & { clientOpId: string },
 ) => Promise<{ data?: Result }>;
@@ -18,10 +18,14 @@ export function useServerWrite<Input extends object, Result>(
 ): UseMutationResult<Result, Error, Input> {
   const { api } = useClient();
   const { engine } = useOpenStore();
+  const { haptics } = usePlatform();
   const getClientOpId = useClientOpId();
   return useMutation({
     mutationFn: (input) =>
       getResponseData(sendWrite(api, { ...input, clientOpId: getClientOpId(input) })),
-    onSuccess: () => engine.syncNow(),
+    async onSuccess() {
+      await engine.syncNow();
+      haptics.playEffect('success');
+    },
   });
 }

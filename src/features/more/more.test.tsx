@@ -22,6 +22,7 @@ it.each([
 
   await pressControl('More', 'tab');
 
+  await waitFor(() => expect(screen.queryByText('Accounts and roles')).toBeNull());
   expect(ENTRY_TITLES.filter((title) => screen.queryByText(title))).toEqual(expectedTitles);
 });
 
@@ -41,5 +42,5 @@ it('replaces an open screen when the role no longer allows it', async () => {
 
   await act(async () => server.seedUser({ id: user.id, role: 'worker' }));
 
-  await waitFor(() => expect(screen.queryByText('Export to Excel')).toBeNull());
+  expect(await screen.findByText('Not available for your role')).toBeOnTheScreen();
 });

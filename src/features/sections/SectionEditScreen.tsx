@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormTextField } from '../../components';
+import { FormTextField, RowGroup } from '../../components';
 import { ServerFormScreen } from '../../components/ServerFormScreen';
 import type { MainScreenProps } from '../../navigation/routes';
 import { DeleteSectionRow } from './DeleteSectionRow';
@@ -20,7 +20,11 @@ export function SectionEditScreen({ route }: MainScreenProps<'SectionEdit'>): Re
         autoFocus={!section}
       />
       <DiscountFields control={control} />
-      {section && <DeleteSectionRow section={section} />}
+      {section && (
+        <RowGroup>
+          <DeleteSectionRow section={section} />
+        </RowGroup>
+      )}
     </ServerFormScreen>
   );
 }

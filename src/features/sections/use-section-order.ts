@@ -3,6 +3,7 @@ import type { Section } from '../../api/types';
 import { useLeaveScreen } from '../../components';
 import type { FormSubmission } from '../../components/ServerFormScreen';
 import { useServerWrite } from '../../components/use-server-write';
+import { usePlatform } from '../../context';
 import { useSections } from './use-sections';
 
 interface SectionOrder {
@@ -21,6 +22,7 @@ function applyDraftOrder(sections: Section[], draftIds: string[]): Section[] {
 
 export function useSectionOrder(): SectionOrder {
   const savedSections = useSections();
+  const { haptics } = usePlatform();
   const leaveScreen = useLeaveScreen();
   const [draftIds, setDraftIds] = useState<string[]>([]);
   const sections = applyDraftOrder(savedSections, draftIds);
@@ -33,6 +35,7 @@ export function useSectionOrder(): SectionOrder {
     const nextIds = sectionIds.filter((otherId) => otherId !== id);
     nextIds.splice(toIndex, 0, id);
     setDraftIds(nextIds);
+    haptics.playEffect('selection');
   }
 
   return {

@@ -38,6 +38,17 @@ describe('the list', () => {
     expect(await screen.findByText('It’s only you so far')).toBeOnTheScreen();
   });
 
+  it('follows a change by another admin', async () => {
+    const { server, renderEntry } = createAdminFixture();
+    const colleague = server.seedUser();
+    await renderEntry('Staff');
+    await screen.findByText('Worker');
+
+    await act(async () => server.seedUser({ id: colleague.id, role: 'manager' }));
+
+    expect(await screen.findByText('Manager')).toBeOnTheScreen();
+  });
+
   it('loads on a retry after a server error', async () => {
     const { server, user, renderEntry } = createAdminFixture();
     refuseRoute(server, 'GET /users', 500, 'internal_error');

@@ -2,7 +2,7 @@ import { getSearchTokens, matchesSearchTokens, normalizeSearchText } from '@shel
 import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Store } from '../../api/types';
+import type { Store, User } from '../../api/types';
 import {
   CardSegment,
   EmptyState,
@@ -16,20 +16,25 @@ import {
 import { LongList } from '../../components/LongList';
 import { useChain } from '../../context';
 import type { MainScreenProps } from '../../navigation/routes';
+import { useStaff } from '../staff/use-staff';
 import { LimitedAddButton } from '../subscription/LimitedAddButton';
 import { describeRemovalLead } from './RemovalLeadField';
 import { useStores } from './use-stores';
 
 const MAX_STORES_WITHOUT_SEARCH = 8;
 
-function describeStore(t: TFunction, { timezone, removalLeadDays }: Store): string {
-  return [timezone.replace(/_/g, ' '), describeRemovalLead(t, removalLeadDays)].join('\n');
+function describeStore(t: TFunction, store: Store, users: User[] | undefined): string {
+  const count = users?.filter(({ storeId }) => storeId === store.id).length;
+  const userCount = count === undefined ? '' : `${t('more.userCount', { count })} · `;
+  const timeZone = store.timezone.replace(/_/g, ' ');
+  return `${userCount}${timeZone}\n${describeRemovalLead(t, store.removalLeadDays)}`;
 }
 
 export function StoresScreen({ navigation }: MainScreenProps<'Stores'>): ReactElement {
   const { t } = useTranslation();
   const chain = useChain();
   const stores = useStores();
+  const users = useStaff().data;
   const [query, setQuery] = useState('');
   const tokens = getSearchTokens(query);
   const matches = stores.filter(({ name }) =>
@@ -75,7 +80,7 @@ export function StoresScreen({ navigation }: MainScreenProps<'Stores'>): ReactEl
               <ListRow
                 icon="storefront-outline"
                 title={store.name}
-                subtitle={describeStore(t, store)}
+                subtitle={describeStore(t, store, users)}
                 onPress={() => navigation.navigate('StoreEdit', { store })}
               />
             </CardSegment>

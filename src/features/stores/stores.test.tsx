@@ -12,6 +12,16 @@ it('lists an added store', async () => {
   expect(await screen.findByRole('button', { name: /^Station Road/ })).toBeOnTheScreen();
 });
 
+it('counts the people of each store', async () => {
+  const { server, renderEntry } = createAdminFixture();
+  server.seedUser();
+  server.seedUser();
+
+  await renderEntry('Stores');
+
+  expect(await screen.findByText(/^2 people · UTC/)).toBeOnTheScreen();
+});
+
 it('renames a store without overwriting its other fields', async () => {
   const { store, writes, renderEntry } = createAdminFixture();
   await renderEntry('Stores');

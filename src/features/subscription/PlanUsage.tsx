@@ -39,6 +39,7 @@ export function PlanUsage(): ReactElement {
             label={label}
             value={t('subscription.usage', { used, max })}
             fraction={used / max}
+            note={used > max ? t('subscription.overLimit') : undefined}
           />
         ) : (
           <ListRow

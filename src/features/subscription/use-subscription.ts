@@ -7,6 +7,8 @@ import { canPurchase, getPlanState, type PlanState } from './plan-state';
 import type { PurchaseOutcome } from './purchases';
 import { useHasUnconfirmedReceipt, usePurchaseAction, type PurchaseAction } from './use-purchases';
 
+const UNSETTLED_OUTCOMES: (PurchaseOutcome | null)[] = ['pending', 'unconfirmed', 'failed'];
+
 export interface Subscription {
   state: PlanState;
   hasBilling: boolean;
@@ -34,17 +36,19 @@ export function useSubscription(): Subscription {
   // The recovery may complete a purchase after this screen's own action has ended.
   function getOutcome(): PurchaseOutcome | null {
     if (hasUnconfirmedReceipt) return 'unconfirmed';
-    const isOutdated = state === 'active' && action.variables?.type !== 'restore';
-    return isOutdated && action.isSuccess ? 'upgraded' : (action.data ?? null);
+    const ownOutcome = action.data ?? null;
+    const isSettled = state === 'active' && UNSETTLED_OUTCOMES.includes(ownOutcome);
+    return isSettled ? 'upgraded' : ownOutcome;
   }
 
+  const outcome = getOutcome();
   return {
     state,
     hasBilling: billing !== null,
-    isOffered: billing !== null && canPurchase(state) && !hasUnconfirmedReceipt,
+    isOffered: billing !== null && canPurchase(state) && outcome !== 'unconfirmed',
     plansQuery,
     selectedPlan: plans.find(({ id }) => id === selectedPlanId) ?? plans[0],
-    outcome: getOutcome(),
+    outcome,
     error: action.error,
     runningAction: action.isPending ? action.variables.type : null,
     selectPlan,

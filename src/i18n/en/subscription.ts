@@ -37,6 +37,7 @@ export const subscription = {
   usageGroup: 'In use',
   usage: '{{used, number}} of {{max}}',
   freePlanUsage: '{{used, number}} of {{max}} on the free plan',
+  overLimit: 'Over the limit. They keep working, but you can’t add more.',
   noLimit: 'No limit',
   plansGroup: 'Unlimited stores and staff',
   plansFailed: 'The prices couldn’t be loaded from the app store.',

@@ -38,6 +38,7 @@ export const subscription = {
   usageGroup: 'Используется',
   usage: '{{used, number}} из {{max}}',
   freePlanUsage: '{{used, number}} из {{max}} на бесплатном тарифе',
+  overLimit: 'Лимит превышен. Всё работает, но добавлять новых нельзя.',
   noLimit: 'Без ограничений',
   plansGroup: 'Магазины и персонал без лимита',
   plansFailed: 'Не удалось загрузить цены из магазина приложений.',
