@@ -7,6 +7,7 @@ import {
   type TermRefusalCode,
 } from '@shelfround/domain';
 import { runTransaction, type Database, type Queryable, type Transaction } from '../../db/database';
+import { runSequentially } from '../../db/run-sequentially';
 import { operations, type TermRow } from '../../db/schema';
 import { ProblemError, requireFound } from '../../problem-error';
 import type { Term, User } from '../../schemas/entities';
@@ -160,10 +161,15 @@ function writeUnderLock(db: Database, write: TermWrite): Promise<TermWriteResult
 
 /**
  * Applies a term operation exactly once. The first attempt reads without a lock, and so needs only
- * two round trips. If another writer came between them, the second locks the counter first.
+ * two round trips. If another process or a job wrote between them, the second attempt locks the
+ * counter first.
  */
 export async function writeTerm(db: Database, write: TermWrite): Promise<TermWriteResult> {
-  const result = (await attemptWrite(db, write)) ?? (await writeUnderLock(db, write));
+  const result = await runSequentially(
+    db,
+    `${write.user.chainId}/${write.storeId}`,
+    async () => (await attemptWrite(db, write)) ?? writeUnderLock(db, write),
+  );
   const { storeId, version } = result.term;
   if (!result.isRepeat) await notifyTermChange(db, { type: 'store', id: storeId, version });
   return result;
