@@ -23,6 +23,7 @@ test('scan with a camera', async ({ openPhone, server, showToWebcam }) => {
   await page.waitForFunction(() => document.querySelector('video')?.currentTime);
   await captureState(page, 'scan-saved');
 
+  await page.clock.setFixedTime(new Date());
   await page.context().setOffline(true);
   await pressButton(page, 'Turn the torch on');
   await scanCode(page, '9520000104078');

@@ -10,6 +10,8 @@ function findHeading(name) {
 }
 
 describe('camera', () => {
+  afterEach(() => jest.spyOn(Date, 'now').mockRestore());
+
   it('opens a known card while offline', async () => {
     const { server, openScan, scanCode } = createScanFixture();
     await openScan();
@@ -31,6 +33,7 @@ describe('camera', () => {
   });
 
   it('reads the package that is still in view after a save only on request', async () => {
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now());
     const { renderAfterScan, scanCode } = createScanFixture();
     await renderAfterScan();
     await typeDigits('20');
