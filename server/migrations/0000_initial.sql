@@ -6,9 +6,9 @@ CREATE TYPE "public"."billing_platform" AS ENUM('ios', 'android');--> statement-
 CREATE TYPE "public"."tag_color" AS ENUM('green', 'blue', 'amber', 'purple', 'pink', 'gray');--> statement-breakpoint
 CREATE TYPE "public"."term_action" AS ENUM('create', 'edit', 'remove', 'sold_out', 'discount_applied', 'delete');--> statement-breakpoint
 CREATE TYPE "public"."term_status" AS ENUM('active', 'discount', 'to_remove', 'removed', 'sold_out');--> statement-breakpoint
-CREATE TABLE "login_failures" (
+CREATE TABLE "attempt_counters" (
 	"key" text PRIMARY KEY NOT NULL,
-	"failure_count" integer NOT NULL,
+	"attempt_count" integer NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -53,7 +53,9 @@ CREATE TABLE "media" (
 	"chain_id" uuid NOT NULL,
 	"image" "bytea" NOT NULL,
 	"thumbnail" "bytea" NOT NULL,
-	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"pending_user_id" uuid,
+	"detached_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "reference_products" (
@@ -209,6 +211,7 @@ ALTER TABLE "cards" ADD CONSTRAINT "cards_chain_id_chains_id_fk" FOREIGN KEY ("c
 ALTER TABLE "cards" ADD CONSTRAINT "cards_section_fkey" FOREIGN KEY ("chain_id","section_id") REFERENCES "public"."sections"("chain_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cards" ADD CONSTRAINT "cards_created_by_fkey" FOREIGN KEY ("chain_id","created_by") REFERENCES "public"."users"("chain_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_chain_id_chains_id_fk" FOREIGN KEY ("chain_id") REFERENCES "public"."chains"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_pending_user_fkey" FOREIGN KEY ("chain_id","pending_user_id") REFERENCES "public"."users"("chain_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sections" ADD CONSTRAINT "sections_chain_id_chains_id_fk" FOREIGN KEY ("chain_id") REFERENCES "public"."chains"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stores" ADD CONSTRAINT "stores_chain_id_chains_id_fk" FOREIGN KEY ("chain_id") REFERENCES "public"."chains"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_chain_id_chains_id_fk" FOREIGN KEY ("chain_id") REFERENCES "public"."chains"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -225,10 +228,11 @@ ALTER TABLE "terms" ADD CONSTRAINT "terms_item_fkey" FOREIGN KEY ("chain_id","it
 ALTER TABLE "terms" ADD CONSTRAINT "terms_created_by_fkey" FOREIGN KEY ("chain_id","created_by") REFERENCES "public"."users"("chain_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "terms" ADD CONSTRAINT "terms_closed_by_fkey" FOREIGN KEY ("chain_id","closed_by") REFERENCES "public"."users"("chain_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "terms" ADD CONSTRAINT "terms_merged_into_fkey" FOREIGN KEY ("store_id","merged_into_id") REFERENCES "public"."terms"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "login_failures_expiry_index" ON "login_failures" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "attempt_counters_expiry_index" ON "attempt_counters" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "cards_barcode_key" ON "cards" USING btree ("chain_id","barcode_key") WHERE "cards"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX "cards_sync_index" ON "cards" USING btree ("chain_id","version","id");--> statement-breakpoint
+CREATE INDEX "media_detached_index" ON "media" USING btree ("detached_at") WHERE "media"."detached_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "sections_name_key" ON "sections" USING btree ("chain_id",lower("name")) WHERE "sections"."deleted_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "sections_system_key" ON "sections" USING btree ("chain_id") WHERE "sections"."is_system";--> statement-breakpoint
 CREATE UNIQUE INDEX "sections_fallback_key" ON "sections" USING btree ("chain_id") WHERE "sections"."is_fallback";--> statement-breakpoint
@@ -242,5 +246,7 @@ CREATE INDEX "tags_sync_index" ON "tags" USING btree ("store_id","version","id")
 CREATE UNIQUE INDEX "terms_open_key" ON "terms" USING btree ("store_id","item_id","expiry_date") WHERE "terms"."closed_at" is null and "terms"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX "terms_open_expiry_index" ON "terms" USING btree ("store_id","expiry_date","id") WHERE "terms"."closed_at" is null and "terms"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX "terms_closed_index" ON "terms" USING btree ("store_id","closed_at","id") WHERE "terms"."closed_at" is not null;--> statement-breakpoint
+CREATE INDEX "terms_closed_expiry_index" ON "terms" USING btree ("store_id","expiry_date","closed_at","id") WHERE "terms"."closed_at" is not null;--> statement-breakpoint
+CREATE INDEX "terms_closed_tags_index" ON "terms" USING gin ("tag_ids") WHERE "terms"."closed_at" is not null;--> statement-breakpoint
 CREATE INDEX "terms_sync_index" ON "terms" USING btree ("store_id","version","id");--> statement-breakpoint
-CREATE INDEX "terms_item_index" ON "terms" USING btree ("item_id");
+CREATE INDEX "terms_item_index" ON "terms" USING btree ("item_id","store_id");

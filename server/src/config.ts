@@ -11,6 +11,7 @@ const serverSchema = databaseSchema.extend({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(20),
   TRUSTED_PROXIES: z.string().optional(),
+  SIGN_UP_LIMIT: z.coerce.number().int().min(0).default(20),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 

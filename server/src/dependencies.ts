@@ -8,4 +8,6 @@ export interface AppDependencies extends AuthContext {
   logger: Logger;
   productLookup: ProductLookup;
   receiptVerifiers: ReceiptVerifiers;
+  /** Sign-ups per client address and throttle window. */
+  signUpLimit: number;
 }

@@ -13,7 +13,7 @@ const SHUTDOWN_TIMEOUT_MS = 25_000;
 
 export interface ServerOptions extends Pick<AppOptions, 'extendApp'> {
   overrides?: Partial<
-    Pick<AppDependencies, 'clock' | 'logger' | 'productLookup' | 'receiptVerifiers'>
+    Pick<AppDependencies, 'clock' | 'logger' | 'productLookup' | 'receiptVerifiers' | 'signUpLimit'>
   >;
 }
 
@@ -37,6 +37,7 @@ export function createDependencies(
     tokens: createTokenCodecs(config.JWT_SECRET),
     productLookup: createReferenceLookup(db),
     receiptVerifiers: {},
+    signUpLimit: config.SIGN_UP_LIMIT,
     ...overrides,
   };
 }

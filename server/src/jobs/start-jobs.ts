@@ -1,4 +1,5 @@
 import { setTimeout as delay } from 'node:timers/promises';
+import { deleteUnusedPhotos } from '../services/media/photo-retention';
 import { recomputeDueStores } from '../services/recomputation/recompute-stores';
 import { recheckSubscriptions } from '../services/subscription/recheck-subscriptions';
 import type { SubscriptionContext } from '../services/subscription/save-purchase';
@@ -6,6 +7,7 @@ import { runExclusively } from './run-exclusively';
 
 const RECOMPUTATION_INTERVAL_MS = 1_000;
 const SUBSCRIPTION_INTERVAL_MS = 3_600_000;
+const PHOTO_CLEANUP_INTERVAL_MS = 86_400_000;
 
 export interface Jobs {
   /** Resolves when the running jobs have finished their current step. */
@@ -41,6 +43,7 @@ export function startJobs(context: SubscriptionContext): Jobs {
         recheckSubscriptions(context, signal),
       ),
     ),
+    repeatJob('delete_unused_photos', PHOTO_CLEANUP_INTERVAL_MS, () => deleteUnusedPhotos(context)),
   ];
 
   return {

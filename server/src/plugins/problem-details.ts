@@ -51,7 +51,9 @@ export function sendProblem(
   reply: FastifyReply,
 ): void {
   const { code, status, message, retryAfterSeconds } = toProblemError(error, request);
-  if (status >= 500) request.log.error({ err: error }, 'Request failed');
+  // The pool ends after the last connection has closed, so only abandoned requests fail on that.
+  const isAbandoned = request.server.dependencies.db.$client.ending;
+  if (status >= 500 && !isAbandoned) request.log.error({ err: error }, 'Request failed');
   if (status === 401) reply.header('www-authenticate', 'Bearer');
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
 

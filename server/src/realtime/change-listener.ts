@@ -10,11 +10,10 @@ export const LISTENER_APPLICATION_NAME = 'shelfround-listener';
 const RECONNECT_DELAY_MS = 500;
 const HEARTBEAT_INTERVAL_MS = 10_000;
 
-const changeEventSchema = z.object({
-  type: z.enum(['chain', 'store']),
-  id: z.guid(),
-  version: z.int(),
-});
+const changeEventSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.enum(['chain', 'store']), id: z.guid(), version: z.int() }),
+  z.object({ type: z.literal('revocation'), userId: z.guid() }),
+]);
 
 export interface ChangeListenerOptions {
   connection: pg.ClientConfig;

@@ -6,9 +6,8 @@ import type { User } from '../schemas/entities';
 import { idSchema } from '../schemas/fields';
 import { requireStore } from '../services/access';
 import {
-  listUsersChangedSince,
-  listUsersById,
-  requireActiveUser,
+  findSessionUsers,
+  requireSessionUser,
   type Authentication,
 } from '../services/auth/authenticate';
 import type { ServiceContext } from '../services/context';
@@ -30,14 +29,15 @@ const groupArgumentsSchema = z.tuple([
     .pipe(idSchema),
 ]);
 
-function hasSameAccess(before: User, after: User): boolean {
-  return after.active && before.role === after.role && before.storeId === after.storeId;
+function hasSameAccess(before: User, after: User | undefined): boolean {
+  return before.role === after?.role && before.storeId === after.storeId;
 }
 
 /** Signals this process's sockets when a version counter changes in any process. */
 export class Hub {
   private readonly connections = new Set<HubConnection>();
   private readonly chainGroups = new Groups<HubConnection>();
+  private readonly userGroups = new Groups<HubConnection>();
   private readonly storeGroups: StoreGroups;
   private listener?: ChangeListener;
   private livenessTimer?: NodeJS.Timeout;
@@ -57,9 +57,11 @@ export class Hub {
     const connection = new HubConnection(socket, authentication, this.context.clock);
     this.connections.add(connection);
     this.chainGroups.add(authentication.user.chainId, connection);
+    this.userGroups.add(authentication.user.id, connection);
     socket.on('close', () => {
       this.connections.delete(connection);
       this.chainGroups.remove(authentication.user.chainId, connection);
+      this.userGroups.remove(authentication.user.id, connection);
       this.storeGroups.leaveAll(connection);
     });
 
@@ -116,47 +118,49 @@ export class Hub {
       return undefined;
     } catch (err) {
       if (err instanceof ProblemError) return err.code;
-      this.logger.error({ err }, 'JoinGroup failed');
+      if (!this.isStopped) this.logger.error({ err }, 'JoinGroup failed');
       return 'service_unavailable';
     }
   }
 
   private async joinStore(connection: HubConnection, storeId: string): Promise<void> {
     const { db } = this.context;
-    const user = await requireActiveUser(db, connection.authentication.user.id);
+    const user = await requireSessionUser(db, connection.authentication.sessionId);
     await requireStore(db, user, storeId);
     await this.storeGroups.join(storeId, connection);
   }
 
-  private signalChange({ type, id, version }: ChangeEvent): void {
-    if (type === 'store') return this.storeGroups.signal(id, version);
+  private signalChange(event: ChangeEvent): void {
+    if (event.type === 'revocation') {
+      void this.recheckAccess([...this.userGroups.getMembers(event.userId)]);
+    } else if (event.type === 'chain') {
+      this.signalChainChange([...this.chainGroups.getMembers(event.id)]);
+    } else {
+      this.storeGroups.signal(event.id, event.version);
+    }
+  }
 
-    const members = [...this.chainGroups.getMembers(id)];
-    if (members.length === 0) return;
-    for (const connection of members) connection.sendEvent('chainChanged', []);
-    void this.closeChangedUsers(members, listUsersChangedSince(this.context.db, id, version));
+  private signalChainChange(connections: HubConnection[]): void {
+    for (const connection of connections) connection.sendEvent('chainChanged', []);
+    void this.recheckAccess(connections);
   }
 
   private signalGap(): void {
-    const connections = [...this.connections];
-    for (const connection of connections) connection.sendEvent('chainChanged', []);
+    this.signalChainChange([...this.connections]);
     this.storeGroups.signalAll();
-    const userIds = connections.map(({ authentication }) => authentication.user.id);
-    void this.closeChangedUsers(connections, listUsersById(this.context.db, userIds));
   }
 
-  /** Closes the sockets of the users who were deactivated, moved or given another role. */
-  private async closeChangedUsers(
-    connections: HubConnection[],
-    currentUsers: Promise<User[]>,
-  ): Promise<void> {
+  /** Closes the sockets whose session is revoked, or whose user is inactive or has been moved. */
+  private async recheckAccess(connections: HubConnection[]): Promise<void> {
+    if (connections.length === 0) return;
     try {
-      const usersById = new Map((await currentUsers).map((user) => [user.id, user]));
+      const sessionIds = connections.map(({ authentication }) => authentication.sessionId);
+      const usersBySessionId = await findSessionUsers(this.context.db, sessionIds);
       for (const connection of connections) {
-        const before = connection.authentication.user;
-        const after = usersById.get(before.id);
-        if (after && !hasSameAccess(before, after))
+        const { user, sessionId } = connection.authentication;
+        if (!hasSameAccess(user, usersBySessionId.get(sessionId))) {
           connection.close("The user's access has changed");
+        }
       }
     } catch (err) {
       this.logger.error({ err }, 'Rechecking the connected users failed');

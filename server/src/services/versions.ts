@@ -10,10 +10,9 @@ export interface VersionScope {
   id: string;
 }
 
-/** The JSON payload of a notification on `CHANGE_CHANNEL`. */
-export interface ChangeEvent extends VersionScope {
-  version: number;
-}
+/** The JSON payload of a notification on `CHANGE_CHANNEL`: a new version, or revoked sessions. */
+export type ChangeEvent =
+  (VersionScope & { version: number }) | { type: 'revocation'; userId: string };
 
 const getIncrementQuery = definePreparedQuery((db) =>
   db
@@ -51,9 +50,9 @@ export function listVersions(
     .where(sql`${versionCounters.scopeId} = any(${sql.param(scopeIds)})`);
 }
 
-/** Signals the phones of the scope when the transaction commits. */
-export async function notifyChange(tx: Transaction, event: ChangeEvent): Promise<void> {
-  await tx.execute(sql`select pg_notify(${CHANGE_CHANNEL}, ${JSON.stringify(event)})`);
+/** Notifies the hub of every process. Inside a transaction, it does so on commit. */
+export async function notifyChange(db: Queryable, event: ChangeEvent): Promise<void> {
+  await db.execute(sql`select pg_notify(${CHANGE_CHANNEL}, ${JSON.stringify(event)})`);
 }
 
 /** Runs a versioned write inside `tx`: increments the counter, calls `apply`, and notifies. */

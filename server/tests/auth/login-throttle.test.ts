@@ -1,11 +1,11 @@
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { buildApp } from '../../src/app';
-import { loginFailures } from '../../src/db/schema';
+import { attemptCounters } from '../../src/db/schema';
+import { THROTTLE_WINDOW_MS } from '../../src/services/auth/attempt-counters';
 import {
   MAX_FAILURES_PER_ACCOUNT,
   MAX_FAILURES_PER_ADDRESS,
-  THROTTLE_WINDOW_MS,
 } from '../../src/services/auth/login-throttle';
 import {
   createChainFixture,
@@ -22,7 +22,7 @@ const testApp = useTestApp({}, { trustedProxies: PROXY_ADDRESS });
 let chain: ChainFixture;
 
 beforeEach(async () => {
-  await testApp.db.delete(loginFailures);
+  await testApp.db.delete(attemptCounters);
   chain = await createChainFixture(testApp);
 });
 
@@ -50,9 +50,9 @@ async function failLogins(attemptCount: number): Promise<void> {
 async function exhaustStoreAddress(): Promise<void> {
   await failLogins(1);
   await testApp.db
-    .update(loginFailures)
-    .set({ failureCount: MAX_FAILURES_PER_ADDRESS })
-    .where(eq(loginFailures.key, `address:${STORE_ADDRESS}`));
+    .update(attemptCounters)
+    .set({ attemptCount: MAX_FAILURES_PER_ADDRESS })
+    .where(eq(attemptCounters.key, `address:${STORE_ADDRESS}`));
 }
 
 describe('failed logins of one account', () => {

@@ -3,7 +3,7 @@ import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { runTransaction } from '../../src/db/database';
 import { users } from '../../src/db/schema';
 import { LISTENER_APPLICATION_NAME } from '../../src/realtime/change-listener';
-import { ACCESS_TOKEN_LIFETIME_MS } from '../../src/services/auth/sessions';
+import { ACCESS_TOKEN_LIFETIME_MS, revokeSessions } from '../../src/services/auth/sessions';
 import { incrementVersion, writeVersioned } from '../../src/services/versions';
 import { createChainFixture, useTestApp, type ChainFixture } from '../support';
 import { connectHubClient, type HubClient } from '../support/hub-client';
@@ -111,6 +111,22 @@ describe('the hub', () => {
     const { closed } = await connectWorker();
 
     await updateWorker(await getValues());
+
+    expect((await closed)?.message).toContain('access has changed');
+  });
+
+  it("closes a socket when an admin resets its user's password", async () => {
+    const { closed } = await connectWorker();
+
+    await chain.admin.patch(`/users/${chain.worker.user.id}`, { password: 'a new password' });
+
+    expect((await closed)?.message).toContain('access has changed');
+  });
+
+  it('closes a socket when its session is revoked without a change to the chain', async () => {
+    const { closed } = await connectWorker();
+
+    await revokeSessions(testApp.db, chain.worker.user.id);
 
     expect((await closed)?.message).toContain('access has changed');
   });

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { buildApp } from '../../src/app';
-import { runTransaction } from '../../src/db/database';
+import { createDatabase, runTransaction } from '../../src/db/database';
 import { incrementVersion } from '../../src/services/versions';
 import { createChainFixture, useTestApp, waitForBlockedQuery } from '../support';
 import { connectHubClient } from '../support/hub-client';
@@ -42,4 +42,20 @@ it('tells hub clients why it closes their sockets', async () => {
   await app.close();
 
   expect((await closed)?.message).toContain('shutting down');
+});
+
+it('logs no error for an abandoned request that outlives the pool', async () => {
+  const db = createDatabase(testApp.database.url);
+  const app = await buildApp({ ...testApp.dependencies, db });
+  const { worker } = await createChainFixture(testApp);
+  const headers = { authorization: `Bearer ${worker.getAccessToken()}` };
+  await app.ready();
+
+  // An injected request has no connection, so `close` does not wait for it.
+  const abandonedRequest = app.inject({ url: '/sync', headers }).then();
+  await db.$client.end();
+  await abandonedRequest;
+  await app.close();
+
+  expect(testApp.logLines.filter((line) => line.includes('Request failed'))).toEqual([]);
 });

@@ -6,6 +6,7 @@ import { runTransaction } from '../../src/db/database';
 import {
   cards,
   sections,
+  sessions,
   stores,
   tags,
   users,
@@ -57,10 +58,20 @@ export interface ChainFixture {
   createTerm(fields?: Fields, client?: ApiClient): Promise<Term>;
 }
 
-export function createTestUser({ app, dependencies }: TestApp, user: User): TestUser {
+async function createTestUser({ app, db, dependencies }: TestApp, user: User): Promise<TestUser> {
+  const sid = randomUUID();
+  await db.insert(sessions).values({
+    id: sid,
+    chainId: user.chainId,
+    userId: user.id,
+    secretHash: randomUUID(),
+    generation: 0,
+    expiresAt: new Date('2100-01-01'),
+  });
+
   function getAccessToken(): string {
     const exp = Math.floor(dependencies.clock().getTime() / 1000) + 15 * 60;
-    return dependencies.tokens.access.sign({ sub: user.id, sid: randomUUID(), exp });
+    return dependencies.tokens.access.sign({ sub: user.id, sid, exp });
   }
   return { ...createApiClient(app, getAccessToken), user, getAccessToken };
 }
@@ -131,7 +142,7 @@ export async function createChainFixture(testApp: TestApp): Promise<ChainFixture
     addUser,
     addCard,
     card: await addCard(),
-    admin: createTestUser(testApp, owner),
+    admin: await createTestUser(testApp, owner),
     manager: await addUser('manager'),
     worker: await addUser('worker'),
     async addStore(values) {

@@ -114,6 +114,16 @@ describe('DELETE /tags/:id', () => {
     expect(response.json().terms).toMatchObject([{ tagIds: [] }]);
   });
 
+  it('leaves no term that matches the tag as a filter', async () => {
+    const tag = await chain.addTag();
+    await createOldClosedTerm(tag.id);
+
+    await chain.manager.delete(`/tags/${tag.id}`);
+
+    const response = await chain.worker.get('/terms', { storeId: chain.storeId, tagId: tag.id });
+    expect(response.json().terms).toEqual([]);
+  });
+
   it('does not sync terms that were closed long ago', async () => {
     const tag = await chain.addTag();
     await createOldClosedTerm(tag.id);

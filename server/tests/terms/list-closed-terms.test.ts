@@ -1,5 +1,6 @@
+import { sql } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
-import type { ClosedTermPage } from '../../src/services/terms/list-closed-terms';
+import { NEWEST_ROW_COUNT, type ClosedTermPage } from '../../src/services/terms/list-closed-terms';
 import {
   createChainFixture,
   getProblem,
@@ -71,6 +72,22 @@ describe('GET /terms', () => {
     await createClosedTerm({ expiryDate: '2027-03-02' });
 
     expect(await listIds({ to: '2027-03-01' })).toEqual([match]);
+  });
+
+  it('finds matches that are older than the newest rows', async () => {
+    const oldMatch = await createClosedTerm({}, 'sold_out');
+    testApp.advanceTime(1000);
+    const removedId = await createClosedTerm();
+    await testApp.db.execute(sql`
+      insert into terms (id, client_op_id, chain_id, store_id, item_id, expiry_date, quantity,
+        status, created_by, created_at, closed_by, closed_at, version)
+      select gen_random_uuid(), gen_random_uuid(), chain_id, store_id, item_id, expiry_date, quantity,
+        status, created_by, created_at, closed_by, closed_at, version
+      from terms, generate_series(1, ${NEWEST_ROW_COUNT}) where id = ${removedId}`);
+    testApp.advanceTime(1000);
+    const newMatch = await createClosedTerm({}, 'sold_out');
+
+    expect(await listIds({ status: 'sold_out' })).toEqual([newMatch, oldMatch]);
   });
 
   it('refuses a malformed cursor', async () => {

@@ -96,6 +96,18 @@ describe('PATCH /users/:id', () => {
     expect(getProblem(await refreshSession(session))).toEqual([401, 'invalid_refresh_token']);
   });
 
+  it('revokes access tokens with a new password', async () => {
+    await patchUser(chain.worker.user, { password: NEW_PASSWORD });
+
+    expect(getProblem(await chain.worker.get('/sync'))).toEqual([401, 'unauthorized']);
+  });
+
+  it('keeps the session of an admin who resets their own password', async () => {
+    await patchUser(chain.admin.user, { password: NEW_PASSWORD });
+
+    expect((await chain.admin.get('/sync')).statusCode).toBe(200);
+  });
+
   it('lifts a lockout with a new password', async () => {
     const { user } = chain.worker;
     for (let index = 0; index < MAX_FAILURES_PER_ACCOUNT; index += 1)

@@ -2,7 +2,7 @@ import { index, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-c
 import { chainColumns, referenceWithinChain, users } from './chains';
 import { INSTANT } from './columns';
 
-/** One row per sign-in. Deleting the row revokes its refresh tokens. */
+/** One row per sign-in. Deleting the row revokes its access and refresh tokens. */
 export const sessions = pgTable(
   'sessions',
   {
@@ -21,13 +21,13 @@ export const sessions = pgTable(
   ],
 );
 
-/** Counts failed password checks per account and per client address, in fixed windows. */
-export const loginFailures = pgTable(
-  'login_failures',
+/** Counts failed password checks and sign-ups per account or client address, in fixed windows. */
+export const attemptCounters = pgTable(
+  'attempt_counters',
   {
     key: text().primaryKey(),
-    failureCount: integer().notNull(),
+    attemptCount: integer().notNull(),
     expiresAt: timestamp(INSTANT).notNull(),
   },
-  (table) => [index('login_failures_expiry_index').on(table.expiresAt)],
+  (table) => [index('attempt_counters_expiry_index').on(table.expiresAt)],
 );

@@ -102,13 +102,26 @@ export const cards = pgTable(
 );
 
 /** Item photos. The server generates `id` at random, because reading a photo needs no token. */
-export const media = pgTable('media', {
-  id: uuid().primaryKey(),
-  ...chainColumns,
-  image: bytea().notNull(),
-  thumbnail: bytea().notNull(),
-  createdAt: timestamp(INSTANT).notNull().defaultNow(),
-});
+export const media = pgTable(
+  'media',
+  {
+    id: uuid().primaryKey(),
+    ...chainColumns,
+    image: bytea().notNull(),
+    thumbnail: bytea().notNull(),
+    createdAt: timestamp(INSTANT).notNull().defaultNow(),
+    /** The uploader, until a card first refers to the photo. */
+    pendingUserId: uuid(),
+    /** When the photo was uploaded or last left a card. Null once a card has taken it. */
+    detachedAt: timestamp(INSTANT),
+  },
+  (table) => [
+    index('media_detached_index')
+      .on(table.detachedAt)
+      .where(sql`${table.detachedAt} is not null`),
+    referenceWithinChain('media_pending_user_fkey', [table.chainId, table.pendingUserId], users),
+  ],
+);
 
 /** The operator's product list behind `GET /lookup/:barcode`. It holds no chain's data. */
 export const referenceProducts = pgTable('reference_products', {

@@ -86,8 +86,14 @@ export const terms = pgTable(
       index('terms_closed_index')
         .on(table.storeId, table.closedAt, table.id)
         .where(sql`${table.closedAt} is not null`),
+      index('terms_closed_expiry_index')
+        .on(table.storeId, table.expiryDate, table.closedAt, table.id)
+        .where(sql`${table.closedAt} is not null`),
+      index('terms_closed_tags_index')
+        .using('gin', table.tagIds)
+        .where(sql`${table.closedAt} is not null`),
       index('terms_sync_index').on(table.storeId, table.version, table.id),
-      index('terms_item_index').on(table.itemId),
+      index('terms_item_index').on(table.itemId, table.storeId),
       referenceWithinChain('terms_store_fkey', [table.chainId, table.storeId], stores),
       referenceWithinChain('terms_item_fkey', [table.chainId, table.itemId], cards),
       referenceWithinChain('terms_created_by_fkey', [table.chainId, table.createdBy], users),

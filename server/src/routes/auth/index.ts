@@ -53,7 +53,7 @@ export const authRoutes: RoutePlugin = async (app) => {
     {
       config: { access: 'public' },
       schema: {
-        summary: 'Revokes a refresh token',
+        summary: 'Revokes the session of a refresh token',
         body: refreshTokenSchema,
         response: { 204: noContentSchema },
       },
@@ -68,7 +68,7 @@ export const authRoutes: RoutePlugin = async (app) => {
     '/auth/password',
     {
       schema: {
-        summary: "Changes the caller's password and revokes their other refresh tokens",
+        summary: "Changes the caller's password and revokes their other sessions",
         body: passwordChangeSchema,
         response: { 204: noContentSchema },
       },

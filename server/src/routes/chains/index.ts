@@ -8,6 +8,7 @@ import {
   timezoneSchema,
 } from '../../schemas/fields';
 import { signUp } from '../../services/chains/create-chain';
+import { throttleSignUp } from '../../services/chains/sign-up-throttle';
 import type { RoutePlugin } from '../route-plugin';
 
 const signUpSchema = operationSchema.extend({
@@ -32,6 +33,7 @@ export const chainRoutes: RoutePlugin = async (app) => {
       },
     },
     async (request, reply) => {
+      await throttleSignUp(app.dependencies, request.ip, app.dependencies.signUpLimit);
       const language = selectLanguage(request.headers['accept-language']);
       const session = await signUp(app.dependencies, {
         ...request.body,

@@ -1,7 +1,7 @@
-import { and, eq, gte, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { defineBatchedQuery } from '../../db/batched-query';
 import { definePreparedQuery, type Queryable } from '../../db/database';
-import { users } from '../../db/schema';
+import { sessions, users } from '../../db/schema';
 import { ProblemError } from '../../problem-error';
 import type { User } from '../../schemas/entities';
 import type { AuthContext } from '../context';
@@ -24,31 +24,39 @@ export const userColumns = {
 };
 
 // The subquery hides the length of the array, so that PostgreSQL reuses one plan.
-const getUsersQuery = definePreparedQuery((db) =>
+const getSessionUsersQuery = definePreparedQuery((db) =>
   db
-    .select(userColumns)
-    .from(users)
-    .where(sql`${users.id} = any(array(select unnest(${sql.placeholder('userIds')}::uuid[])))`)
-    .prepare('select_users'),
+    .select({ sessionId: sessions.id, user: userColumns })
+    .from(sessions)
+    .innerJoin(users, and(eq(users.id, sessions.userId), eq(users.active, true)))
+    .where(
+      sql`${sessions.id} = any(array(select unnest(${sql.placeholder('sessionIds')}::uuid[])))`,
+    )
+    .prepare('select_session_users'),
 );
 
-export function listUsersById(db: Queryable, userIds: string[]): Promise<User[]> {
-  return getUsersQuery(db).execute({ userIds });
+/** Returns the users by session id, without revoked sessions and deactivated users. */
+export async function findSessionUsers(
+  db: Queryable,
+  sessionIds: string[],
+): Promise<Map<string, User>> {
+  const rows = await getSessionUsersQuery(db).execute({ sessionIds });
+  return new Map(rows.map(({ sessionId, user }) => [sessionId, user]));
 }
 
-const listUsersBatched = defineBatchedQuery(listUsersById);
+const findSessionUsersBatched = defineBatchedQuery(findSessionUsers);
 
-function selectActiveUser(candidates: User[], userId: string): User {
-  const user = candidates.find(({ id }) => id === userId);
-  if (!user?.active) throw new ProblemError('unauthorized', `User ${userId} is not active`);
+function selectSessionUser(usersBySessionId: Map<string, User>, sessionId: string): User {
+  const user = usersBySessionId.get(sessionId);
+  if (!user) throw new ProblemError('unauthorized', 'The session is revoked or its user inactive');
   return user;
 }
 
-export async function requireActiveUser(db: Queryable, userId: string): Promise<User> {
-  return selectActiveUser(await listUsersById(db, [userId]), userId);
+export async function requireSessionUser(db: Queryable, sessionId: string): Promise<User> {
+  return selectSessionUser(await findSessionUsers(db, [sessionId]), sessionId);
 }
 
-/** The token only identifies the user. Role, store and `active` come from the database. */
+/** The token only identifies the session. The user, role and store come from the database. */
 export async function authenticate(
   { db, clock, tokens }: AuthContext,
   accessToken: string | undefined,
@@ -58,18 +66,6 @@ export async function authenticate(
 
   const expiresAt = new Date(claims.exp * 1000);
   if (expiresAt <= clock()) throw new ProblemError('unauthorized', 'The access token has expired');
-  const user = selectActiveUser(await listUsersBatched(db, claims.sub), claims.sub);
+  const user = selectSessionUser(await findSessionUsersBatched(db, claims.sid), claims.sid);
   return { user, sessionId: claims.sid, expiresAt };
-}
-
-/** Returns the users that the chain's write `version`, or a later one, has changed. */
-export function listUsersChangedSince(
-  db: Queryable,
-  chainId: string,
-  version: number,
-): Promise<User[]> {
-  return db
-    .select(userColumns)
-    .from(users)
-    .where(and(eq(users.chainId, chainId), gte(users.version, version)));
 }

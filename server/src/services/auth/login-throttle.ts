@@ -1,12 +1,11 @@
 import { createHash } from 'node:crypto';
-import { eq, inArray, lte, sql } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
-import { loginFailures } from '../../db/schema';
-import { ProblemError } from '../../problem-error';
+import { attemptCounters } from '../../db/schema';
 import type { ServiceContext } from '../context';
+import { createRateLimitError, recordAttempt } from './attempt-counters';
 import { verifyPassword } from './passwords';
 
-export const THROTTLE_WINDOW_MS = 15 * 60_000;
 export const MAX_FAILURES_PER_ACCOUNT = 10;
 /** High enough for the typing mistakes of a store's phones, which share one address. */
 export const MAX_FAILURES_PER_ADDRESS = 200;
@@ -35,39 +34,20 @@ async function requireBelowLimits(
 ): Promise<void> {
   const counters = await db
     .select()
-    .from(loginFailures)
-    .where(inArray(loginFailures.key, [...limitsByKey.keys()]));
-  for (const { key, failureCount, expiresAt } of counters) {
-    const limit = limitsByKey.get(key) ?? Infinity;
-    const remainingSeconds = Math.ceil((expiresAt.getTime() - clock().getTime()) / 1000);
-    if (failureCount >= limit && remainingSeconds > 0) {
-      throw new ProblemError(
-        'rate_limited',
-        `The limit of ${limit} failed logins is reached; retry in ${remainingSeconds} s`,
-        remainingSeconds,
-      );
-    }
-  }
-}
-
-async function recordFailure({ db, clock }: ServiceContext, keys: string[]): Promise<void> {
+    .from(attemptCounters)
+    .where(inArray(attemptCounters.key, [...limitsByKey.keys()]));
   const now = clock();
-  const expiresAt = new Date(now.getTime() + THROTTLE_WINDOW_MS);
-  await db.delete(loginFailures).where(lte(loginFailures.expiresAt, now));
-  for (const key of keys) {
-    await db
-      .insert(loginFailures)
-      .values({ key, failureCount: 1, expiresAt })
-      .onConflictDoUpdate({
-        target: loginFailures.key,
-        set: { failureCount: sql`${loginFailures.failureCount} + 1` },
-      });
+  for (const { key, attemptCount, expiresAt } of counters) {
+    const limit = limitsByKey.get(key) ?? Infinity;
+    if (attemptCount >= limit && expiresAt > now) {
+      throw createRateLimitError(`${limit} failed logins`, expiresAt, now);
+    }
   }
 }
 
 /** Lets the account sign in again at once. Call it when its password is reset. */
 export async function clearLoginFailures(db: Queryable, email: string): Promise<void> {
-  await db.delete(loginFailures).where(eq(loginFailures.key, getAccountKey(email)));
+  await db.delete(attemptCounters).where(eq(attemptCounters.key, getAccountKey(email)));
 }
 
 /** Verifies a password, and throws `rate_limited` after too many failures in any process. */
@@ -83,6 +63,6 @@ export async function verifyPasswordThrottled(
   await requireBelowLimits(context, limitsByKey);
 
   if (isCorrect) await clearLoginFailures(context.db, attempt.email);
-  else await recordFailure(context, [...limitsByKey.keys()]);
+  else for (const key of limitsByKey.keys()) await recordAttempt(context, key);
   return isCorrect;
 }

@@ -1,16 +1,18 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
-import { and, eq, gt, lt, lte, ne } from 'drizzle-orm';
+import { and, eq, gt, lt, lte, ne, type SQL } from 'drizzle-orm';
+import { MS_PER_DAY } from '../../clock';
 import type { Queryable } from '../../db/database';
 import { sessions, users } from '../../db/schema';
 import { ProblemError } from '../../problem-error';
 import type { Session, User } from '../../schemas/entities';
 import type { AuthContext } from '../context';
+import { notifyChange } from '../versions';
 import { userColumns } from './authenticate';
 import type { RefreshClaims } from './tokens';
 
 export const ACCESS_TOKEN_LIFETIME_MS = 15 * 60_000;
 /** Counted from the last refresh. */
-export const SESSION_LIFETIME_MS = 90 * 86_400_000;
+export const SESSION_LIFETIME_MS = 90 * MS_PER_DAY;
 
 function hashSecret(secret: string): string {
   return createHash('sha256').update(secret).digest('hex');
@@ -83,18 +85,26 @@ export async function refreshSession(context: AuthContext, refreshToken: string)
   return issueTokens(context, session.user, session.id, { secret: claims.secret, generation });
 }
 
+async function deleteSessions(db: Queryable, condition: SQL | undefined): Promise<void> {
+  const [session] = await db
+    .delete(sessions)
+    .where(condition)
+    .returning({ userId: sessions.userId });
+  if (session) await notifyChange(db, { type: 'revocation', userId: session.userId });
+}
+
 /** Does nothing for an unknown token, so that signing out can be repeated. */
 export async function endSession({ db, tokens }: AuthContext, refreshToken: string): Promise<void> {
   const claims = tokens.refresh.verify(refreshToken);
-  if (claims) await db.delete(sessions).where(eq(sessions.secretHash, hashSecret(claims.secret)));
+  if (claims) await deleteSessions(db, eq(sessions.secretHash, hashSecret(claims.secret)));
 }
 
-/** Revokes the user's refresh tokens, except those of the session `keptSessionId`. */
+/** Revokes the user's tokens and closes their sockets, except in the session `keptSessionId`. */
 export async function revokeSessions(
   db: Queryable,
   userId: string,
   keptSessionId?: string,
 ): Promise<void> {
   const isOtherSession = keptSessionId ? ne(sessions.id, keptSessionId) : undefined;
-  await db.delete(sessions).where(and(eq(sessions.userId, userId), isOtherSession));
+  await deleteSessions(db, and(eq(sessions.userId, userId), isOtherSession));
 }

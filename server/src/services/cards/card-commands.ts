@@ -7,6 +7,7 @@ import { requireRole } from '../access';
 import { writeChainOnce } from '../chain-write';
 import type { ServiceContext } from '../context';
 import { toCard, toTombstone } from '../entities';
+import { recordPhotoChange } from '../media/photo-retention';
 import { enqueueRecomputation } from '../recomputation/enqueue-recomputation';
 import { requireSection, resolveCardSection } from '../sections/find-section';
 import { getBarcodeColumns, getDetailColumns, type CardFields } from './card-columns';
@@ -49,6 +50,7 @@ export async function createCard(
       updatedAt: clock(),
       version,
     });
+    await recordPhotoChange(tx, { chainId, nextUrl: input.photoUrl }, clock());
     return input.id;
   });
   const card = toCard(await requireCard(db, chainId, resultId));
@@ -97,6 +99,10 @@ export async function updateCard(
         version,
       })
       .where(eq(cards.id, id));
+    if (change.photoUrl !== undefined) {
+      const photoChange = { chainId, previousUrl: card.photoUrl, nextUrl: change.photoUrl };
+      await recordPhotoChange(tx, photoChange, clock());
+    }
     return id;
   });
   return toCard(await requireCard(db, chainId, resultId));
@@ -124,6 +130,7 @@ export async function deleteCard(
     if (term) throw new ProblemError('card_in_use', `Terms reference card ${id}`);
 
     await tx.update(cards).set({ deletedAt: clock(), version }).where(eq(cards.id, id));
+    await recordPhotoChange(tx, { chainId: card.chainId, previousUrl: card.photoUrl }, clock());
     return id;
   });
   return toTombstone(await requireCard(db, user.chainId, resultId));

@@ -8,8 +8,10 @@ import type { ServiceContext } from '../context';
 import { runOnce } from '../operations';
 import { encodePhoto } from './encode-photo';
 
+export const PHOTO_URL_PREFIX = '/media/';
+
 export function getPhotoUrl(mediaId: string): string {
-  return `/media/${mediaId}`;
+  return `${PHOTO_URL_PREFIX}${mediaId}`;
 }
 
 export async function savePhoto(
@@ -21,7 +23,17 @@ export async function savePhoto(
   const operation = { user, clientOpId, kind: 'media' };
   const { resultId, isRepeat } = await runOnce(db, operation, async (tx) => {
     const id = randomUUID();
-    await tx.insert(media).values({ ...photo, id, chainId: user.chainId, createdAt: clock() });
+    const now = clock();
+    await tx
+      .insert(media)
+      .values({
+        ...photo,
+        id,
+        chainId: user.chainId,
+        createdAt: now,
+        pendingUserId: user.id,
+        detachedAt: now,
+      });
     return { resultId: id };
   });
   return { url: getPhotoUrl(resultId), isCreated: !isRepeat };

@@ -1,8 +1,9 @@
 import { CLOSED_TERM_RETENTION_DAYS } from '@shelfround/domain';
+import { MS_PER_DAY } from '../../clock';
 import { readSnapshot } from '../../db/database';
 import { ProblemError } from '../../problem-error';
 import type { SyncPage, User } from '../../schemas/entities';
-import { requireActiveUser } from '../auth/authenticate';
+import { requireSessionUser } from '../auth/authenticate';
 import type { ServiceContext } from '../context';
 import { decodeCursor, encodeCursor } from '../cursor-codec';
 import { toChain } from '../entities';
@@ -12,7 +13,6 @@ import { createStreams, type PageRows, type Stream } from './streams';
 
 export const SYNC_PAGE_SIZE = 2000;
 
-const MS_PER_DAY = 86_400_000;
 const EARLIEST_EXPIRY_DATE = '1900-01-01';
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 
@@ -115,12 +115,12 @@ async function countRemainingRows(streams: Stream[], positions: Positions): Prom
 /** Reads the next page of changes in one snapshot. */
 export function readSyncPage(
   { db, clock }: ServiceContext,
-  userId: string,
+  sessionId: string,
   query: SyncQuery,
 ): Promise<SyncPage> {
   return readSnapshot(db, async (tx) => {
     // Read again, so that the user's role and store are those of this snapshot.
-    const user = await requireActiveUser(tx, userId);
+    const user = await requireSessionUser(tx, sessionId);
     const head = await readHead(tx, user, query);
     const cursor = query.since
       ? parseCursor(query.since, user, head)

@@ -1,7 +1,8 @@
 import { CLOSED_TERM_RETENTION_DAYS, type TagColor } from '@shelfround/domain';
-import { and, arrayContains, eq, isNull, sql } from 'drizzle-orm';
+import { and, arrayContains, eq, gte, isNull, or, sql } from 'drizzle-orm';
+import { MS_PER_DAY } from '../../clock';
 import type { Database, Queryable, Transaction } from '../../db/database';
-import { tags, terms, type TagRow } from '../../db/schema';
+import { isOpenTerm, tags, terms, type TagRow } from '../../db/schema';
 import { ProblemError, requireFound } from '../../problem-error';
 import type { Tag, Tombstone, User } from '../../schemas/entities';
 import { isInStoreScope, requireRole, requireStore } from '../access';
@@ -27,6 +28,14 @@ async function requireTag(db: Queryable, user: User, id: string): Promise<TagRow
     .from(tags)
     .where(and(eq(tags.id, id), isInStoreScope(user, tags)));
   return requireFound(tag, `Tag ${id}`);
+}
+
+export async function listTagIds(db: Queryable, storeId: string): Promise<Set<string>> {
+  const rows = await db
+    .select({ id: tags.id })
+    .from(tags)
+    .where(and(eq(tags.storeId, storeId), isNull(tags.deletedAt)));
+  return new Set(rows.map(({ id }) => id));
 }
 
 /** Applies a manager's write under the counter of `storeId`, which must be in the user's scope. */
@@ -106,17 +115,13 @@ export async function deleteTag(
       .where(and(eq(tags.id, id), isNull(tags.deletedAt)));
     if (!rowCount) return id;
 
-    // Terms that phones no longer cache keep their version, or /sync would send years of history.
-    const isUncached = sql`${terms.closedAt} < ${now}::timestamptz - make_interval(days => ${CLOSED_TERM_RETENTION_DAYS})`;
+    // Older terms keep the id, because there are years of them. `listClosedTerms` leaves it out.
+    const cachedSince = new Date(now.getTime() - CLOSED_TERM_RETENTION_DAYS * MS_PER_DAY);
+    const isCached = or(isOpenTerm, gte(terms.closedAt, cachedSince));
     await tx
       .update(terms)
-      .set({
-        tagIds: sql`array_remove(${terms.tagIds}, ${id})`,
-        version: sql`case when ${isUncached} then ${terms.version} else ${version} end`,
-      })
-      .where(
-        and(eq(terms.storeId, storeId), isNull(terms.deletedAt), arrayContains(terms.tagIds, [id])),
-      );
+      .set({ tagIds: sql`array_remove(${terms.tagIds}, ${id})`, version })
+      .where(and(eq(terms.storeId, storeId), isCached, arrayContains(terms.tagIds, [id])));
     return id;
   });
   return toTombstone(row);

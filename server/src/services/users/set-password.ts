@@ -5,7 +5,7 @@ import type { User } from '../../schemas/entities';
 import { clearLoginFailures } from '../auth/login-throttle';
 import { revokeSessions } from '../auth/sessions';
 
-/** Also revokes the user's refresh tokens, except those of `keptSessionId`, and lifts a lockout. */
+/** Also revokes the user's sessions, except `keptSessionId`, and lifts a lockout. */
 export async function setPasswordHash(
   tx: Transaction,
   { id, email }: Pick<User, 'id' | 'email'>,

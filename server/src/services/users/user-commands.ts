@@ -88,7 +88,7 @@ export async function createUser(
   return { user: await requireUser(db, chainId, resultId), isCreated: !isRepeat };
 }
 
-/** A new password revokes the user's refresh tokens, except those of the calling session. */
+/** A new password revokes the user's sessions, except the calling one. */
 export async function updateUser(
   { db }: ServiceContext,
   { user: caller, sessionId }: Authentication,
