@@ -17,6 +17,12 @@ describe('getStoreToday', () => {
 
     expect(dates).toEqual(['2027-01-10', '2027-01-11']);
   });
+
+  it("uses the device's zone when the device does not know the store's", () => {
+    const localEvening = new Date(2027, 0, 10, 23, 30);
+
+    expect(getStoreToday(localEvening, 'Europe/Atlantis')).toBe('2027-01-10');
+  });
 });
 
 describe('getDaysLeft', () => {

@@ -86,7 +86,7 @@ function getDateFormat(timezone: string): Intl.DateTimeFormat {
   let format = formatsByTimezone.get(timezone);
   if (!format) {
     format = new Intl.DateTimeFormat('en-US', {
-      timeZone: timezone,
+      timeZone: getSupportedTimeZone(timezone),
       year: 'numeric',
       month: 'numeric',
       day: 'numeric',
@@ -112,4 +112,12 @@ export function isTimeZone(timezone: string): boolean {
   } catch {
     return false;
   }
+}
+
+/**
+ * Returns the `timeZone` option of an Intl format. It is undefined, which selects the device's zone,
+ * when the device's database lacks `timezone`, as those of older phones lack `Europe/Kyiv`.
+ */
+export function getSupportedTimeZone(timezone: string): string | undefined {
+  return isTimeZone(timezone) ? timezone : undefined;
 }
