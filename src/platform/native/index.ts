@@ -22,12 +22,13 @@ import { createNativeTextRecognizer } from './text-recognizer';
 type BuildServices = Pick<PlatformServices, 'serverUrl' | 'crashReporter' | 'billing'>;
 
 export function createNativePlatform(buildServices: BuildServices): PlatformServices {
+  const appState = createNativeAppState();
   return {
     ...buildServices,
     storage: createAsyncStorage('shelfround'),
     keychain: createNativeKeychain(),
-    network: createNativeNetwork(),
-    appState: createNativeAppState(),
+    network: createNativeNetwork(appState),
+    appState,
     camera: { permission: createCameraPermission(), BarcodeScanner, PhotoCamera },
     photos: createNativePhotos(),
     textRecognizer: createNativeTextRecognizer(),

@@ -1,4 +1,5 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import { createMemoryAppState } from '../../../dev/stand-ins/memory-app-state';
 import { createNativeNetwork } from './network';
 
 jest.mock('@react-native-community/netinfo', () =>
@@ -10,9 +11,19 @@ it.each([
   [{ isConnected: null }, true],
   [{ isConnected: true, isInternetReachable: false }, true],
 ])('maps the state %j to isConnected %s', (state, expectedIsConnected) => {
-  const network = createNativeNetwork();
+  const network = createNativeNetwork(createMemoryAppState());
 
   jest.mocked(NetInfo.addEventListener).mock.lastCall?.[0](state as NetInfoState);
 
   expect(network.isConnected()).toBe(expectedIsConnected);
+});
+
+it('reads the connectivity again when the app returns to the foreground', () => {
+  const appState = createMemoryAppState();
+  createNativeNetwork(appState);
+
+  appState.setForeground(false);
+  appState.setForeground(true);
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
