@@ -1,4 +1,4 @@
-export const OPEN_STATUSES = ['active', 'discount', 'to_remove'] as const;
+const OPEN_STATUSES = ['active', 'discount', 'to_remove'] as const;
 export const CLOSED_STATUSES = ['removed', 'sold_out'] as const;
 export const TERM_STATUSES = [...OPEN_STATUSES, ...CLOSED_STATUSES] as const;
 

@@ -22,8 +22,11 @@ export class BarcodeIndex extends CardIndex {
   private readonly inStoreEntriesByCardId = new Map<string, InStoreEntry>();
 
   findExactCard(barcode: string): Card | undefined {
-    this.indexRemainingCards();
-    return this.cardsByKey.getCards(getBarcodeKey(barcode))[0];
+    const key = getBarcodeKey(barcode);
+    // Every form of a barcode ends in the same character as its key.
+    const lastCharacter = key.slice(-1);
+    this.indexPendingCandidates((card) => card.barcode?.trim().endsWith(lastCharacter) ?? false);
+    return this.cardsByKey.getCards(key).find((card) => this.isCurrent(card));
   }
 
   /** Among cards that are sold by weight, the one with the longest matching prefix wins. */
@@ -41,10 +44,12 @@ export class BarcodeIndex extends CardIndex {
     const code = getInStoreCode(barcode);
     if (code === null) return [];
 
-    this.indexRemainingCards();
     const prefix = code.slice(0, MIN_PREFIX_LENGTH);
+    // The 12-digit form of a code lacks the first digit of `prefix`.
+    const prefixEnd = prefix.slice(1);
+    this.indexPendingCandidates((card) => card.barcode?.includes(prefixEnd) ?? false);
     return [...this.inStoreEntriesByCardId.values()]
-      .filter((entry) => entry.code.startsWith(prefix))
+      .filter((entry) => entry.code.startsWith(prefix) && this.isCurrent(entry.card))
       .map((entry) => ({ card: entry.card, length: getCommonPrefixLength(entry.code, code) }))
       .sort((left, right) => right.length - left.length)
       .map(({ card }) => card);

@@ -100,6 +100,23 @@ describe('barcode lookup', () => {
     expect(shelf.findCardByBarcode('111')).toBeUndefined();
   });
 
+  it('stops offering a card whose scale label was replaced', () => {
+    const { shelf, data, addCard } = createShelfFixture();
+    const card = addCard({ barcode: '2302148200006' });
+    shelf.findCardsSharingPrefix(SCALE_LABEL);
+
+    data.saveRows('cards', [{ ...card, barcode: '222' }]);
+
+    expect(shelf.findCardsSharingPrefix(SCALE_LABEL)).toEqual([]);
+  });
+
+  it('offers a card whose scale label has 12 digits', () => {
+    const { shelf, addCard } = createShelfFixture();
+    const card = addCard({ barcode: '212345000007' });
+
+    expect(shelf.findCardsSharingPrefix('0212345001509')).toEqual([card]);
+  });
+
   it("keeps a colleague's card when the queued duplicate is merged away", () => {
     const { shelf, data, addCard } = createShelfFixture();
     const [queued, stored] = [addCard({ barcode: '111' }), addCard({ barcode: '111' })];

@@ -4,7 +4,7 @@ const CHUNK_SIZE = 500;
 
 /**
  * A structure derived from the chain's cards. Indexing a whole catalog takes many frames, so
- * changed ids wait in a queue that is processed in chunks. A query processes the remainder first.
+ * changed ids wait in a queue that is processed in chunks. A query first processes those it needs.
  */
 export abstract class CardIndex {
   private pendingIds: string[] = [];
@@ -25,6 +25,20 @@ export abstract class CardIndex {
 
   protected indexRemainingCards(): void {
     if (!this.isComplete) this.indexCards(new Set(this.pendingIds.splice(0)));
+  }
+
+  /** For a query that only candidates can match. The other pending cards keep stale entries. */
+  protected indexPendingCandidates(isCandidate: (card: Card) => boolean): void {
+    const candidateIds = this.pendingIds.filter((cardId) => {
+      const card = this.cards.get(cardId);
+      return card !== undefined && isCandidate(card);
+    });
+    this.indexCards(new Set(candidateIds));
+  }
+
+  /** False for the card of a stale entry. */
+  protected isCurrent(card: Card): boolean {
+    return this.cards.get(card.id) === card;
   }
 
   /** Replaces the entries of `cardIds`. An id that is absent from `cards` has been deleted. */

@@ -33,7 +33,7 @@ import type {
 export class ShelfIndex {
   private revision = 0;
   private catalog: CardCatalog;
-  /** Dropped when the day or a rule changes, and built again by the next query. */
+  /** Dropped when all data is replaced, and built again by the next query. */
   private builtTermIndex: TermIndex | undefined;
   private readonly emitter = createEmitter<void>();
   private readonly unsubscribeFromData: Unsubscribe;
@@ -59,7 +59,7 @@ export class ShelfIndex {
   setToday(today: IsoDate): void {
     if (today === this.currentDate) return;
     this.currentDate = today;
-    this.builtTermIndex = undefined;
+    this.builtTermIndex?.reevaluateTerms(today);
     this.publishRevision();
   }
 
@@ -179,8 +179,10 @@ export class ShelfIndex {
       this.catalog.dispose();
       this.catalog = new CardCatalog(this.data.cards, this.scheduleTask);
     } else {
-      if (change.sections.size > 0 || change.stores.size > 0) this.builtTermIndex = undefined;
       this.builtTermIndex?.updateTerms(change);
+      if (change.sections.size > 0 || change.stores.has(this.data.store.id)) {
+        this.builtTermIndex?.reevaluateTerms(this.today);
+      }
       this.catalog.invalidateCards(change.cards);
     }
     this.publishRevision();

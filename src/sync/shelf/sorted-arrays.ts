@@ -28,6 +28,7 @@ export function insertSorted<Item>(
   compare: Comparator<Item>,
 ): readonly Item[] {
   if (addedItems.length === 0) return sortedItems;
+  if (sortedItems.length === 0) return [...addedItems].sort(compare);
 
   const result: Item[] = [];
   let index = 0;

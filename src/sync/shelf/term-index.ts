@@ -6,14 +6,14 @@ import { StoreDay } from './store-day';
 import type { ShelfTerm } from './types';
 import { UrgencyGroups } from './urgency-groups';
 
-/** Evaluates the store's terms for one day and one set of rules, and follows changes to rows. */
+/** Evaluates the store's terms for one day, and follows changes to rows, rules and that day. */
 export class TermIndex {
-  readonly day: StoreDay;
+  day: StoreDay;
   /** A term whose card has not arrived yet is left out. */
   readonly openTerms = new UrgencyGroups();
   readonly closedTodayTerms = new Map<string, ShelfTerm>();
   private readonly termsWithoutCard = new Map<string, Term>();
-  private readonly removalLeadDays: number;
+  private removalLeadDays: number;
 
   constructor(
     private readonly data: SyncData,
@@ -34,24 +34,28 @@ export class TermIndex {
     this.addTerms([...termIds].flatMap((termId) => this.data.terms.get(termId) ?? []));
   }
 
+  /** Applies `today` and the current store and sections to every term. */
+  reevaluateTerms(today: IsoDate): void {
+    const { store, terms } = this.data;
+    this.day = new StoreDay(today, store.timezone);
+    this.removalLeadDays = store.removalLeadDays;
+    this.openTerms.reevaluateTerms(({ term, card, searchText }) =>
+      this.evaluateTerm(term, card, searchText),
+    );
+    this.closedTodayTerms.clear();
+    this.addTerms([...terms.values()].filter(({ status }) => !isOpenStatus(status)));
+  }
+
   getOpenStatus(daysLeft: number, section: Section | undefined): OpenStatus {
     const discountDays = section?.discountDays ?? 0;
     return getTermStatus({ daysLeft, removalLeadDays: this.removalLeadDays, discountDays });
   }
 
-  evaluateTerm(term: Term, card: Card): ShelfTerm {
+  evaluateTerm(term: Term, card: Card, searchText = getSearchText(card)): ShelfTerm {
     const section = this.data.sections.get(card.sectionId);
     const daysLeft = this.day.getDaysLeft(term.expiryDate);
     const status = isOpenStatus(term.status) ? this.getOpenStatus(daysLeft, section) : term.status;
-    return {
-      term,
-      card,
-      section,
-      daysLeft,
-      quantity: term.quantity,
-      status,
-      searchText: getSearchText(card),
-    };
+    return { term, card, section, daysLeft, quantity: term.quantity, status, searchText };
   }
 
   private getTermIdsOfCards(cardIds: ReadonlySet<string>): string[] {

@@ -147,6 +147,39 @@ describe('changes', () => {
 
     fc.assert(property, { seed: 1, numRuns: 60 });
   });
+
+  it('gives the same results after new rules and dates as a new index does', () => {
+    const rules = fc.record({
+      discountDays: fc.nat(9),
+      removalLeadDays: fc.nat(4),
+      dayOffset: fc.integer({ min: -1, max: 3 }),
+    });
+    const property = fc.property(fc.array(rules, { maxLength: 5 }), (ruleChanges) => {
+      const { shelf, data, dairy, addCard, addTerm } = createShelfFixture();
+      const cards = [addCard({ title: 'Bread' }), addCard({ title: 'Milk', sectionId: dairy.id })];
+      for (let daysLeft = -1; daysLeft <= 10; daysLeft += 1) {
+        for (const card of cards) addTerm({ card, daysLeft });
+      }
+      addTerm({ daysLeft: 0, status: 'removed', closedAt: `${TODAY}T07:00:00.000Z` });
+
+      for (const { discountDays, removalLeadDays, dayOffset } of ruleChanges) {
+        data.saveRows('sections', [{ ...dairy, discountDays }]);
+        data.saveRows('stores', [{ ...data.store, removalLeadDays }]);
+        shelf.setToday(addDays(TODAY, dayOffset));
+      }
+
+      const getResults = (index) => [
+        index.getTermList({}),
+        index.getRound(),
+        index.getRemovalList(),
+        index.getOpenTermsOfCard(cards[1].id),
+      ];
+      const newIndex = new ShelfIndex(data, shelf.today, () => () => {});
+      expect(getResults(shelf)).toEqual(getResults(newIndex));
+    });
+
+    fc.assert(property, { seed: 1, numRuns: 40 });
+  });
 });
 
 describe("Home's counters", () => {

@@ -33,7 +33,7 @@ function splitByUrgency(terms: readonly ShelfTerm[]): Record<Urgency, ShelfTerm[
 export class UrgencyGroups {
   private readonly sortedTerms: Record<Urgency, readonly ShelfTerm[]> = splitByUrgency([]);
   private readonly termsById = new Map<string, ShelfTerm>();
-  private readonly termsByCardId = new Map<string, readonly ShelfTerm[]>();
+  private readonly termIdsByCardId = new Map<string, readonly string[]>();
 
   /** Sorted by expiry date, then by title. */
   getTerms(urgency: Urgency): readonly ShelfTerm[] {
@@ -45,34 +45,58 @@ export class UrgencyGroups {
   }
 
   getTermsOfCard(cardId: string): ShelfTerm[] {
-    return [...(this.termsByCardId.get(cardId) ?? [])].sort(compareTerms);
+    return this.getTermIdsOfCard(cardId)
+      .map((termId) => this.termsById.get(termId)!)
+      .sort(compareTerms);
   }
 
   addTerms(terms: readonly ShelfTerm[]): void {
     for (const shelfTerm of terms) {
       const { term, card } = shelfTerm;
       this.termsById.set(term.id, shelfTerm);
-      this.termsByCardId.set(card.id, [...(this.termsByCardId.get(card.id) ?? []), shelfTerm]);
+      this.termIdsByCardId.set(card.id, this.getTermIdsOfCard(card.id).concat(term.id));
     }
+    this.insertIntoGroups(terms);
+  }
 
-    const addedTerms = splitByUrgency(terms);
+  /** `evaluateTerm` must preserve the order, so that only terms with a new urgency are sorted. */
+  reevaluateTerms(evaluateTerm: (shelfTerm: ShelfTerm) => ShelfTerm): void {
+    const movedTerms: ShelfTerm[] = [];
     for (const key of URGENCIES) {
-      this.sortedTerms[key] = insertSorted(this.sortedTerms[key], addedTerms[key], compareTerms);
+      const keptTerms: ShelfTerm[] = [];
+      for (const shelfTerm of this.sortedTerms[key].map(evaluateTerm)) {
+        this.termsById.set(shelfTerm.term.id, shelfTerm);
+        if (getUrgency(shelfTerm) === key) keptTerms.push(shelfTerm);
+        else movedTerms.push(shelfTerm);
+      }
+      this.sortedTerms[key] = keptTerms;
     }
+    this.insertIntoGroups(movedTerms);
   }
 
   /** Ignores an id that it does not hold. */
   removeTerms(termIds: Iterable<string>): void {
     const terms = [...termIds].flatMap((termId) => this.termsById.get(termId) ?? []);
     for (const { term, card } of terms) {
-      const otherTerms = this.getTermsOfCard(card.id).filter((other) => other.term !== term);
+      const otherIds = this.getTermIdsOfCard(card.id).filter((termId) => termId !== term.id);
       this.termsById.delete(term.id);
-      this.termsByCardId.set(card.id, otherTerms);
+      this.termIdsByCardId.set(card.id, otherIds);
     }
 
     const removedTerms = splitByUrgency(terms);
     for (const key of URGENCIES) {
       this.sortedTerms[key] = removeSorted(this.sortedTerms[key], removedTerms[key], compareTerms);
+    }
+  }
+
+  private getTermIdsOfCard(cardId: string): readonly string[] {
+    return this.termIdsByCardId.get(cardId) ?? [];
+  }
+
+  private insertIntoGroups(terms: readonly ShelfTerm[]): void {
+    const addedTerms = splitByUrgency(terms);
+    for (const key of URGENCIES) {
+      this.sortedTerms[key] = insertSorted(this.sortedTerms[key], addedTerms[key], compareTerms);
     }
   }
 }
