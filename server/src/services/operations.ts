@@ -1,5 +1,6 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 import { runTransaction, type Database, type Queryable, type Transaction } from '../db/database';
+import { runSequentially } from '../db/run-sequentially';
 import { operations } from '../db/schema';
 import { ProblemError } from '../problem-error';
 import type { User } from '../schemas/entities';
@@ -68,14 +69,16 @@ export function runOnce<Summary = undefined>(
 
 /**
  * Like `runOnce`, for rows that `/sync` delivers. `apply` runs while the counter of `scope` is
- * locked, and stamps every row that it changes with `version`.
+ * locked, and stamps every row that it changes with `version`. The writes of a scope queue in the
+ * process, because those that wait behind an import would otherwise exhaust the connection pool.
  */
 export function writeOnce<Summary = undefined>(
   db: Database,
   operation: Operation & { scope: VersionScope },
   apply: (tx: Transaction, version: number) => Promise<OperationResult<Summary>>,
 ): Promise<OperationOutcome<Summary>> {
-  return runOnce(db, operation, (tx) =>
-    writeVersioned(tx, operation.scope, (version) => apply(tx, version)),
+  const { scope } = operation;
+  return runSequentially(db, scope.id, () =>
+    runOnce(db, operation, (tx) => writeVersioned(tx, scope, (version) => apply(tx, version))),
   );
 }

@@ -1,9 +1,9 @@
 import { eq } from 'drizzle-orm';
-import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
-import { createDatabase } from '../../src/db/database';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { actionLogs } from '../../src/db/schema';
 import { createTerm, type NewTerm } from '../../src/services/terms/term-commands';
 import { createChainFixture, useTestApp, type ChainFixture } from '../support';
+import { createProcessContext } from '../support/process-context';
 
 const testApp = useTestApp();
 let chain: ChainFixture;
@@ -12,11 +12,8 @@ beforeEach(async () => {
   chain = await createChainFixture(testApp);
 });
 
-/** Writes through a new pool, as another server process does. */
 async function createTermInOwnPool(body: object): Promise<void> {
-  const db = createDatabase(testApp.database.url, 1);
-  onTestFinished(() => db.$client.end());
-  await createTerm({ ...testApp.dependencies, db }, chain.worker.user, body as NewTerm);
+  await createTerm(createProcessContext(testApp), chain.worker.user, body as NewTerm);
 }
 
 describe('concurrent term writes through separate pools', () => {
