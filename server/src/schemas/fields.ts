@@ -1,13 +1,12 @@
 import { isIsoDate, isTimeZone, LIMITS } from '@shelfround/domain';
 import { z } from 'zod';
+import type { Bounds } from '../db/schema/columns';
 
 // PostgreSQL can store neither NUL nor an unpaired surrogate.
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\p{Surrogate}]/u;
 
-interface Bounds {
-  min?: number;
-  max: number;
-}
+// PostgreSQL and Intl disagree on these: CET has no summer time there, and IST is Israel's.
+const ZONE_ABBREVIATION_PATTERN = /^(?!UTC|GMT)[a-z]{3}$/i;
 
 /** Trimmed text that PostgreSQL can store. Use it for every string that reaches a query. */
 export function createTextSchema({ min = 1, max }: Bounds): z.ZodString {
@@ -32,7 +31,13 @@ export const instantSchema = z.iso
   .datetime({ offset: true })
   .refine((text) => Date.parse(text) >= 0, 'Expected an instant after 1970');
 export const nameSchema = createTextSchema(LIMITS.nameLength);
-export const timezoneSchema = z.string().max(64).refine(isTimeZone, 'Expected an IANA time zone');
+export const timezoneSchema = z
+  .string()
+  .max(64)
+  .refine(
+    (timezone) => isTimeZone(timezone) && !ZONE_ABBREVIATION_PATTERN.test(timezone),
+    'Expected an IANA time zone such as Europe/Berlin',
+  );
 export const emailSchema = createTextSchema(LIMITS.emailLength)
   .toLowerCase()
   .check(z.email({ pattern: z.regexes.unicodeEmail }));

@@ -13,10 +13,21 @@ export function getDayCount({ from, to }: Period): number {
   return getDaysLeft(to, from) + 1;
 }
 
+/**
+ * Selects the first instant of `date`. PostgreSQL resolves an ambiguous local time to its later
+ * instant, so where 00:00 occurs twice, the start is derived from the end of the previous day.
+ */
+function selectDayStart(date: SQL, timezone: Timezone): SQL {
+  return sql`least(
+    ${date}::timestamp at time zone ${timezone},
+    (${date} - interval '1 ms') at time zone ${timezone} + interval '1 ms')`;
+}
+
 /** Compares `instant` with precomputed bounds, so that an index on it applies. */
 export function isInPeriod(instant: SQLWrapper, { from, to }: Period, timezone: Timezone): SQL {
-  return sql`(${instant} >= ${from}::timestamp at time zone ${timezone}
-    and ${instant} < (${to}::date + 1)::timestamp at time zone ${timezone})`;
+  const start = selectDayStart(sql`${from}::date`, timezone);
+  const end = selectDayStart(sql`(${to}::date + 1)`, timezone);
+  return sql`(${instant} >= ${start} and ${instant} < ${end})`;
 }
 
 export function toLocalDate(instant: SQLWrapper, timezone: Timezone): SQL<IsoDate> {

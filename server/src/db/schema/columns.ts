@@ -1,7 +1,8 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { bigint, timestamp, type AnyPgColumn } from 'drizzle-orm/pg-core';
 
-interface Bounds {
+/** Inclusive. `min` defaults to 1. */
+export interface Bounds {
   min?: number;
   max: number;
 }
