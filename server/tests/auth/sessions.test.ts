@@ -27,15 +27,15 @@ function logIn(fields = {}): Promise<ApiResponse> {
   });
 }
 
-function refresh({ refreshToken }: Pick<Session, 'refreshToken'>): Promise<ApiResponse> {
+function postRefreshToken({ refreshToken }: Pick<Session, 'refreshToken'>): Promise<ApiResponse> {
   return createApiClient(testApp.app).post('/auth/refresh', { refreshToken });
 }
 
-async function rotate(current: Session): Promise<Session> {
-  return getSuccessBody(await refresh(current));
+async function rotateTokens(current: Session): Promise<Session> {
+  return getSuccessBody(await postRefreshToken(current));
 }
 
-function syncWith(accessToken: string): Promise<ApiResponse> {
+function requestSync(accessToken: string): Promise<ApiResponse> {
   return createApiClient(testApp.app, () => accessToken).get('/sync');
 }
 
@@ -71,13 +71,13 @@ describe('an access token', () => {
   it('expires', async () => {
     testApp.advanceTime(ACCESS_TOKEN_LIFETIME_MS);
 
-    expect(getProblem(await syncWith(session.accessToken))).toEqual([401, 'unauthorized']);
+    expect(getProblem(await requestSync(session.accessToken))).toEqual([401, 'unauthorized']);
   });
 
   it('stops working when its user is deactivated', async () => {
     await deactivateUser();
 
-    expect(getProblem(await syncWith(session.accessToken))).toEqual([401, 'unauthorized']);
+    expect(getProblem(await requestSync(session.accessToken))).toEqual([401, 'unauthorized']);
   });
 
   it.each([
@@ -89,7 +89,7 @@ describe('an access token', () => {
         createTokenCodecs(randomUUID()).access.sign({ sub: session.user.id, sid: '', exp: 2e9 }),
     ],
   ])('is refused when it is %s', async (_name, getToken) => {
-    expect(getProblem(await syncWith(getToken()))).toEqual([401, 'unauthorized']);
+    expect(getProblem(await requestSync(getToken()))).toEqual([401, 'unauthorized']);
   });
 
   it('is not read from the query string of a REST route', async () => {
@@ -105,37 +105,37 @@ describe('POST /auth/refresh', () => {
   it('issues a working access token', async () => {
     testApp.advanceTime(ACCESS_TOKEN_LIFETIME_MS);
 
-    expect((await syncWith((await rotate(session)).accessToken)).statusCode).toBe(200);
+    expect((await requestSync((await rotateTokens(session)).accessToken)).statusCode).toBe(200);
   });
 
   it('answers a repeat with the same refresh token', async () => {
-    const [first, second] = await Promise.all([rotate(session), rotate(session)]);
+    const [first, second] = await Promise.all([rotateTokens(session), rotateTokens(session)]);
 
     expect(second.refreshToken).toBe(first.refreshToken);
   });
 
   it('refuses a token once its successor has been used', async () => {
-    await rotate(await rotate(session));
+    await rotateTokens(await rotateTokens(session));
 
-    expect(getProblem(await refresh(session))).toEqual([401, 'invalid_refresh_token']);
+    expect(getProblem(await postRefreshToken(session))).toEqual([401, 'invalid_refresh_token']);
   });
 
   it('accepts a token issued after the backup that the database was restored from', async () => {
-    const newest = await rotate(await rotate(session));
+    const newest = await rotateTokens(await rotateTokens(session));
     await testApp.db
       .update(sessions)
       .set({ generation: 0 })
       .where(eq(sessions.userId, session.user.id));
 
-    expect((await refresh(newest)).statusCode).toBe(200);
+    expect((await postRefreshToken(newest)).statusCode).toBe(200);
   });
 
   it('extends the session', async () => {
     testApp.advanceTime(SESSION_LIFETIME_MS - 1);
-    const next = await rotate(session);
+    const next = await rotateTokens(session);
     testApp.advanceTime(SESSION_LIFETIME_MS - 1);
 
-    expect((await refresh(next)).statusCode).toBe(200);
+    expect((await postRefreshToken(next)).statusCode).toBe(200);
   });
 
   it.each([
@@ -145,7 +145,7 @@ describe('POST /auth/refresh', () => {
   ])('refuses a token after %s', async (_name, revokeToken) => {
     await revokeToken();
 
-    expect(getProblem(await refresh(session))).toEqual([401, 'invalid_refresh_token']);
+    expect(getProblem(await postRefreshToken(session))).toEqual([401, 'invalid_refresh_token']);
   });
 });
 
@@ -169,8 +169,8 @@ describe('POST /auth/password', () => {
 
     await changePassword();
 
-    expect((await refresh(otherSession)).statusCode).toBe(401);
-    expect((await refresh(session)).statusCode).toBe(200);
+    expect((await postRefreshToken(otherSession)).statusCode).toBe(401);
+    expect((await postRefreshToken(session)).statusCode).toBe(200);
   });
 
   it('refuses a wrong current password', async () => {
@@ -196,7 +196,7 @@ it('authenticates each of several concurrent requests as its own user', async ()
     ...[admin, manager, worker].map((client) => client.getAccessToken()),
   ];
 
-  const responses = await Promise.all(tokens.map(syncWith));
+  const responses = await Promise.all(tokens.map(requestSync));
 
   expect(responses.map((response) => response.json().currentUser?.role)).toEqual([
     undefined,

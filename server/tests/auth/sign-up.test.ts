@@ -31,14 +31,14 @@ function signUp(body: object, headers = {}): Promise<ApiResponse> {
   return testApp.app.inject({ method: 'POST', url: '/chains', body, headers });
 }
 
-function syncAs(response: ApiResponse): Promise<SyncPage> {
+function readSyncPage(response: ApiResponse): Promise<SyncPage> {
   const { accessToken } = getSuccessBody<Session>(response);
   return createApiClient(testApp.app, () => accessToken).sync();
 }
 
 describe('POST /chains', () => {
   it('signs the owner in to an empty chain on the free plan', async () => {
-    expect(await syncAs(await signUp(buildBody()))).toMatchObject({
+    expect(await readSyncPage(await signUp(buildBody()))).toMatchObject({
       currentUser: { role: 'admin', storeId: null },
       chain: { name: 'North Mart', plan: 'free', subscriptionStatus: 'none' },
       stores: [{ name: 'Store 1', timezone: 'Europe/Berlin', removalLeadDays: 0 }],
@@ -53,7 +53,9 @@ describe('POST /chains', () => {
   ])(
     'for Accept-Language %s creates the sections %s and %s',
     async (language, fallbackName, systemName) => {
-      const { sections } = await syncAs(await signUp(buildBody(), { 'accept-language': language }));
+      const { sections } = await readSyncPage(
+        await signUp(buildBody(), { 'accept-language': language }),
+      );
 
       expect(sections.filter(({ isFallback }) => isFallback)).toMatchObject([
         { name: fallbackName },

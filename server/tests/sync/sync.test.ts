@@ -143,7 +143,7 @@ describe('a later sync', () => {
         await chain.createTerm({ expiryDate: `${2000 + writerIndex}-01-${day}` });
       }
     });
-    const writing = Promise.all(writers).finally(() => (isWriting = false));
+    const pendingWrites = Promise.all(writers).finally(() => (isWriting = false));
 
     for (let isLastPage = false; !isLastPage;) {
       isLastPage = !isWriting;
@@ -152,7 +152,7 @@ describe('a later sync', () => {
       cursor = page.cursor;
     }
 
-    await writing;
+    await pendingWrites;
     expect(receivedIds.size).toBe(160);
   });
 });

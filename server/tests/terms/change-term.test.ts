@@ -96,9 +96,12 @@ describe('editing a term', () => {
   });
 
   it('answers 404 to a user of another store', async () => {
-    const outsider = await chain.addUser('manager', (await chain.addStore()).id);
+    const otherStoreManager = await chain.addUser('manager', (await chain.addStore()).id);
 
-    const response = await outsider.patch(`/terms/${term.id}`, { action: 'edit', quantity: 1 });
+    const response = await otherStoreManager.patch(`/terms/${term.id}`, {
+      action: 'edit',
+      quantity: 1,
+    });
 
     expect(getProblem(response)).toEqual([404, 'not_found']);
   });
@@ -155,12 +158,12 @@ describe('closing a term', () => {
     expect(getProblem(response)).toEqual([409, 'term_closed']);
   });
 
-  it('loses no piece to concurrent deliveries', async () => {
-    const deliveries = Array.from({ length: 12 }, () =>
+  it('loses no piece to concurrent creates', async () => {
+    const createRequests = Array.from({ length: 12 }, () =>
       chain.createTerm({ quantity: 1 }, chain.manager),
     );
     await Promise.all([
-      ...deliveries,
+      ...createRequests,
       chain.worker.changeTerm(term.id, { action: 'remove', baseQuantity: 5 }),
     ]);
 

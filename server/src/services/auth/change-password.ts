@@ -1,13 +1,11 @@
-import { eq } from 'drizzle-orm';
-import { users } from '../../db/schema';
 import { ProblemError } from '../../problem-error';
 import type { ServiceContext } from '../context';
 import { findOperationResult, runOnce } from '../operations';
+import { setPasswordHash } from '../users/set-password';
 import type { Authentication } from './authenticate';
 import { findActiveUserByEmail } from './login';
 import { verifyPasswordThrottled } from './login-throttle';
 import { hashPassword } from './passwords';
-import { revokeSessions } from './sessions';
 
 export interface PasswordChange {
   clientOpId: string;
@@ -34,8 +32,7 @@ export async function changePassword(
 
   const passwordHash = await hashPassword(newPassword);
   await runOnce(db, operation, async (tx) => {
-    await tx.update(users).set({ passwordHash }).where(eq(users.id, user.id));
-    await revokeSessions(tx, user.id, sessionId);
+    await setPasswordHash(tx, user, passwordHash, sessionId);
     return { resultId: user.id };
   });
 }

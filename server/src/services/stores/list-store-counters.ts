@@ -1,5 +1,6 @@
 import { EXPIRING_SOON_DAYS, getStoreToday } from '@shelfround/domain';
-import { and, eq, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, lte, sql } from 'drizzle-orm';
+import { countWhere } from '../../db/aggregates';
 import { cards, isOpenTerm, sections, stores, terms } from '../../db/schema';
 import type { User } from '../../schemas/entities';
 import { isVisibleStore } from '../access';
@@ -13,10 +14,6 @@ export interface StoreCounters {
   toRemoveCount: number;
   discountCount: number;
   expiringSoonCount: number;
-}
-
-function countWhere(condition: SQL): SQL<number> {
-  return sql`count(*) filter (where ${condition})`.mapWith(Number);
 }
 
 /** Derives each status like the app does, so the counters equal Home's at any time of day. */
