@@ -10,6 +10,12 @@ import { JWT_SECRET, type RealServer } from './real-server';
 
 const POLL_INTERVAL_MS = 100;
 
+export interface ServerProcess extends RealServer {
+  isRunning(): boolean;
+  /** Resolves to the exit code, which is null if the signal ended the process. */
+  kill(signal: NodeJS.Signals): Promise<number | null>;
+}
+
 async function findFreePort(): Promise<number> {
   const listener = createServer().listen(0, '127.0.0.1');
   await once(listener, 'listening');
@@ -19,7 +25,10 @@ async function findFreePort(): Promise<number> {
 }
 
 /** Starts the production entry point on an existing database. */
-export async function startServerProcess(databaseUrl: string, fetch: Fetch): Promise<RealServer> {
+export async function startServerProcess(
+  databaseUrl: string,
+  fetch: Fetch,
+): Promise<ServerProcess> {
   const port = await findFreePort();
   const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
     cwd: path.resolve('server'),
@@ -43,12 +52,17 @@ export async function startServerProcess(databaseUrl: string, fetch: Fetch): Pro
     await sleep(POLL_INTERVAL_MS);
   }
 
+  async function kill(signal: NodeJS.Signals): Promise<number | null> {
+    child.kill(signal);
+    await exit;
+    return child.exitCode;
+  }
+
   return {
     url,
     databaseUrl,
-    async stop() {
-      child.kill('SIGTERM');
-      await exit;
-    },
+    kill,
+    isRunning: () => child.exitCode === null && child.signalCode === null,
+    stop: async () => void (await kill('SIGTERM')),
   };
 }
