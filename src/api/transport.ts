@@ -44,6 +44,9 @@ export function createTransport(fetch: Fetch, clock: Clock): Transport {
     if (response.status !== 204 && !contentType.startsWith('application/json')) {
       throw new NetworkError(`The response has the content type "${contentType}", not JSON.`);
     }
+    // On Android, Expo's `text()` resolves with the bytes so far when the connection drops.
+    if (response.status !== 204 && text === '')
+      throw new NetworkError('The response body is empty.');
     return text;
   };
 }

@@ -1,4 +1,4 @@
-import type { CardWrite, Operation, QueuedOperation, TagWrite, TermWrite } from '../types';
+import type { CardWrite, Operation, QueuedOperation, TermWrite } from '../types';
 
 export type WritableTableName = 'terms' | 'cards' | 'tags';
 
@@ -30,10 +30,6 @@ export function isTermWrite(operation: Operation): operation is TermWrite {
 
 export function isCardWrite(operation: Operation): operation is CardWrite {
   return getTableName(operation) === 'cards';
-}
-
-export function isTagWrite(operation: Operation): operation is TagWrite {
-  return getTableName(operation) === 'tags';
 }
 
 export function getOpId(entry: QueuedOperation): string {

@@ -41,7 +41,7 @@ function convertToNotices(state: QueueState): Notice[] {
 
 /**
  * Turns the queues that colleagues left on this phone into notices for `user`. A queue for a store
- * that `user` may not see keeps waiting for its owner.
+ * that `user` may not see, or one that is not fully readable, keeps waiting for its owner.
  */
 export async function adoptColleagueQueues(
   storage: KeyValueStorage,
@@ -53,7 +53,7 @@ export async function adoptColleagueQueues(
   );
   for (const key of keys) {
     const colleagueQueue = parseQueue((await storage.getItem(key)) ?? '');
-    if (!colleagueQueue) continue;
+    if (!colleagueQueue?.isComplete) continue;
     const notices = convertToNotices(colleagueQueue.state);
     if (!notices.every(({ storeId }) => canSeeStore(user, colleagueQueue.chainId, storeId)))
       continue;

@@ -84,7 +84,7 @@ it('keeps a notice when the server refuses the photo', async () => {
   expect(phone.status.notices).toMatchObject([{ title: 'Rye bread', reason: 'photo_invalid' }]);
 });
 
-it("keeps a notice when the photo's file is gone", async () => {
+it("keeps a notice when the photo's file is missing", async () => {
   const { phone } = await queuePhotoOffline();
   phone.photos.blobs.clear();
 

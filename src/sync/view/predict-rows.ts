@@ -30,7 +30,7 @@ const ACTION_BY_TYPE = {
   deleteTerm: 'delete',
 } as const;
 
-export function toTermOperation(
+function toTermOperation(
   { type, ...fields }: TermWrite,
   { storeId, occurredAt }: QueuedOperation,
 ): TermOperation {
