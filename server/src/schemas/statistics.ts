@@ -34,6 +34,4 @@ export const statisticsSchema = z
   })
   .meta({ id: 'Statistics' });
 
-export type ItemLoss = z.infer<typeof itemLossSchema>;
-export type SectionLoss = z.infer<typeof sectionLossSchema>;
 export type Statistics = z.infer<typeof statisticsSchema>;

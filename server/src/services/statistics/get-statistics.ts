@@ -6,12 +6,7 @@ import type { User } from '../../schemas/entities';
 import type { Statistics } from '../../schemas/statistics';
 import { isVisibleStore, requireRole, requireStore } from '../access';
 import { getDayCount, type Period } from '../period';
-import {
-  selectTopItems,
-  selectTopSections,
-  selectWeekTotals,
-  type WeekTotals,
-} from './statistics-queries';
+import { selectRankings, selectWeekTotals, type WeekTotals } from './statistics-queries';
 
 function sumWeeks(weeks: WeekTotals[], field: keyof WeekTotals): number {
   return weeks.reduce((sum, week) => sum + week[field], 0);
@@ -33,11 +28,10 @@ export async function getStatistics(
   const isSelectedStore = storeId ? eq(stores.id, storeId) : isVisibleStore(user);
   const dayCount = getDayCount(period);
   const previousPeriod = { from: addDays(period.from, -dayCount), to: addDays(period.from, -1) };
-  const [weeks, previousWeeks, topItems, topSections] = await Promise.all([
+  const [weeks, previousWeeks, rankings] = await Promise.all([
     selectWeekTotals(db, { isSelectedStore, period }),
     selectWeekTotals(db, { isSelectedStore, period: previousPeriod }),
-    selectTopItems(db, { isSelectedStore, period }),
-    selectTopSections(db, { isSelectedStore, period }),
+    selectRankings(db, { isSelectedStore, period }),
   ]);
 
   return {
@@ -48,8 +42,7 @@ export async function getStatistics(
       quantity: getWeekQuantity(weeks, weekIndex),
       previousQuantity: getWeekQuantity(previousWeeks, weekIndex),
     })),
-    topItems,
-    topSections,
+    ...rankings,
     discountedTermCount: sumWeeks(weeks, 'discountedTermCount'),
     discountedSoldOutCount: sumWeeks(weeks, 'discountedSoldOutCount'),
     removedTermCount: sumWeeks(weeks, 'removedTermCount'),

@@ -1,8 +1,8 @@
 import { addDays } from '@shelfround/domain';
-import { and, count, desc, eq, isNull, sql, type SQL } from 'drizzle-orm';
-import type { Queryable } from '../../db/database';
-import { cards, sections, stores, terms } from '../../db/schema';
-import type { SectionLoss, ItemLoss } from '../../schemas/statistics';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { getOnlyRow, type Queryable } from '../../db/database';
+import { stores, terms } from '../../db/schema';
+import type { Statistics } from '../../schemas/statistics';
 import { isInPeriod, toLocalDate, type Period } from '../period';
 
 const RANKING_LENGTH = 10;
@@ -22,6 +22,8 @@ export interface WeekTotals {
   discountedTermCount: number;
   discountedSoldOutCount: number;
 }
+
+type Rankings = Pick<Statistics, 'topItems' | 'topSections'>;
 
 const isRemoved = sql`${terms.status} = 'removed'`;
 const hasPriceTag = sql`${terms.discountAppliedAt} is not null`;
@@ -64,51 +66,32 @@ export function selectWeekTotals(db: Queryable, selection: TermSelection): Promi
     .groupBy(({ weekIndex }) => weekIndex);
 }
 
-function selectLossesByItem(db: Queryable, selection: TermSelection) {
-  return db
-    .select({
-      itemId: terms.itemId,
-      quantity: sql`sum(${terms.quantity})`.mapWith(Number).as('lost_quantity'),
-      termCount: count().as('term_count'),
-    })
-    .from(stores)
-    .innerJoin(terms, eq(terms.storeId, stores.id))
-    .where(and(isSelected(selection), isRemoved))
-    .groupBy(terms.itemId)
-    .as('losses');
-}
-
-export function selectTopItems(db: Queryable, selection: TermSelection): Promise<ItemLoss[]> {
-  const losses = selectLossesByItem(db, selection);
-  return db
-    .select({
-      itemId: cards.id,
-      title: cards.title,
-      sectionId: cards.sectionId,
-      photoUrl: cards.photoUrl,
-      quantity: losses.quantity,
-      termCount: losses.termCount,
-    })
-    .from(losses)
-    .innerJoin(cards, eq(cards.id, losses.itemId))
-    .orderBy(desc(losses.quantity), cards.title, cards.id)
-    .limit(RANKING_LENGTH);
-}
-
-export function selectTopSections(db: Queryable, selection: TermSelection): Promise<SectionLoss[]> {
-  const losses = selectLossesByItem(db, selection);
-  const quantity = sql`sum(${losses.quantity})`.mapWith(Number);
-  return db
-    .select({
-      sectionId: sections.id,
-      name: sections.name,
-      quantity,
-      termCount: sql`sum(${losses.termCount})`.mapWith(Number),
-    })
-    .from(losses)
-    .innerJoin(cards, eq(cards.id, losses.itemId))
-    .innerJoin(sections, eq(sections.id, cards.sectionId))
-    .groupBy(sections.id)
-    .orderBy(desc(quantity), sections.sortOrder)
-    .limit(RANKING_LENGTH);
+/** Both rankings come from one pass over the removed terms. */
+export async function selectRankings(db: Queryable, selection: TermSelection): Promise<Rankings> {
+  const { rows } = await db.execute<Rankings>(sql`
+    with losses as (
+      select cards.id as "itemId", cards.title, cards.section_id as "sectionId",
+        cards.photo_url as "photoUrl", totals.quantity, totals."termCount"
+      from (
+        select terms.item_id, sum(terms.quantity) as quantity, count(*) as "termCount"
+        from stores join terms on terms.store_id = stores.id
+        where ${and(isSelected(selection), isRemoved)}
+        group by terms.item_id
+      ) totals
+      join cards on cards.id = totals.item_id
+    ), top_items as (
+      select * from losses order by quantity desc, title, "itemId" limit ${RANKING_LENGTH}
+    ), top_sections as (
+      select sections.id as "sectionId", sections.name,
+        sum(quantity) as quantity, sum("termCount") as "termCount"
+      from losses join sections on sections.id = losses."sectionId"
+      group by sections.id
+      order by sum(quantity) desc, sections.sort_order
+      limit ${RANKING_LENGTH}
+    )
+    select
+      (select coalesce(json_agg(top_items), '[]') from top_items) as "topItems",
+      (select coalesce(json_agg(top_sections), '[]') from top_sections) as "topSections"
+  `);
+  return getOnlyRow(rows);
 }
