@@ -243,8 +243,7 @@ CREATE INDEX "store_subscriptions_chain_index" ON "store_subscriptions" USING bt
 CREATE INDEX "action_logs_store_index" ON "action_logs" USING btree ("store_id","at");--> statement-breakpoint
 CREATE UNIQUE INDEX "tags_name_key" ON "tags" USING btree ("store_id",lower("name")) WHERE "tags"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX "tags_sync_index" ON "tags" USING btree ("store_id","version","id");--> statement-breakpoint
-CREATE UNIQUE INDEX "terms_open_key" ON "terms" USING btree ("store_id","item_id","expiry_date") WHERE "terms"."closed_at" is null and "terms"."deleted_at" is null;--> statement-breakpoint
-CREATE INDEX "terms_open_expiry_index" ON "terms" USING btree ("store_id","expiry_date","id") WHERE "terms"."closed_at" is null and "terms"."deleted_at" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "terms_open_key" ON "terms" USING btree ("store_id","expiry_date","item_id") WHERE "terms"."closed_at" is null and "terms"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX "terms_closed_index" ON "terms" USING btree ("store_id","closed_at","id") WHERE "terms"."closed_at" is not null;--> statement-breakpoint
 CREATE INDEX "terms_closed_expiry_index" ON "terms" USING btree ("store_id","expiry_date","closed_at","id") WHERE "terms"."closed_at" is not null;--> statement-breakpoint
 CREATE INDEX "terms_closed_tags_index" ON "terms" USING gin ("tag_ids") WHERE "terms"."closed_at" is not null;--> statement-breakpoint

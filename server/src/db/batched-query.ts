@@ -1,5 +1,5 @@
 import { setImmediate as waitForNextIteration } from 'node:timers/promises';
-import type { Database } from './database';
+import type { Queryable } from './database';
 
 interface Batch<Input, Result> {
   inputs: Input[];
@@ -11,12 +11,12 @@ interface Batch<Input, Result> {
  * its result. An idle server runs one query per call, and a busy one saves most round trips. The
  * query starts after every call that it serves, so no caller sees stale data.
  */
-export function defineBatchedQuery<Input, Result>(
-  run: (db: Database, inputs: Input[]) => Promise<Result>,
-): (db: Database, input: Input) => Promise<Result> {
-  const openBatches = new WeakMap<Database, Batch<Input, Result>>();
+export function defineBatchedQuery<Db extends Queryable, Input, Result>(
+  run: (db: Db, inputs: Input[]) => Promise<Result>,
+): (db: Db, input: Input) => Promise<Result> {
+  const openBatches = new WeakMap<Db, Batch<Input, Result>>();
 
-  function openBatch(db: Database): Batch<Input, Result> {
+  function openBatch(db: Db): Batch<Input, Result> {
     const inputs: Input[] = [];
     const result = waitForNextIteration().then(() => {
       openBatches.delete(db);

@@ -81,8 +81,7 @@ export const terms = pgTable(
     return [
       unique('terms_store_id_key').on(table.storeId, table.id),
       unique('terms_client_op_id_key').on(table.createdBy, table.clientOpId),
-      uniqueIndex('terms_open_key').on(table.storeId, table.itemId, table.expiryDate).where(isOpen),
-      index('terms_open_expiry_index').on(table.storeId, table.expiryDate, table.id).where(isOpen),
+      uniqueIndex('terms_open_key').on(table.storeId, table.expiryDate, table.itemId).where(isOpen),
       index('terms_closed_index')
         .on(table.storeId, table.closedAt, table.id)
         .where(sql`${table.closedAt} is not null`),

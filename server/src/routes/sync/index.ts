@@ -33,7 +33,7 @@ export const syncRoutes: RoutePlugin = async (app) => {
     },
     (request, reply) => {
       reply.header('cache-control', 'no-store');
-      return readSyncPage(app.dependencies, request.authentication.sessionId, request.query);
+      return readSyncPage(app.dependencies, request.authentication, request.query);
     },
   );
 };

@@ -6,8 +6,11 @@ import {
   databaseEpoch,
   operations,
   stores,
+  tags,
+  terms,
   versionCounters,
   type ChainRow,
+  type TermRow,
 } from '../../db/schema';
 import { ProblemError, requireFound } from '../../problem-error';
 import type { User } from '../../schemas/entities';
@@ -20,10 +23,19 @@ export interface SyncHead {
   storeId: string;
   versions: { chain: number; store: number };
   pendingOpResultId: string | null;
+  /** The terms above `sinceVersion`. Null if a tag has changed too, or if there are too many. */
+  changedTerms: TermRow[] | null;
 }
+
+export const MAX_HEAD_TERM_COUNT = 50;
 
 const { placeholder } = sql;
 const storeCounters = alias(versionCounters, 'store_counters');
+
+const changedTermIds = sql`array(
+  select id from ${terms}
+  where store_id = ${placeholder('storeId')} and version > ${placeholder('sinceVersion')}
+  order by version, id limit ${sql.raw(String(MAX_HEAD_TERM_COUNT + 1))})`;
 
 const getHeadQuery = definePreparedQuery((db) =>
   db
@@ -36,6 +48,10 @@ const getHeadQuery = definePreparedQuery((db) =>
       chainVersion: versionCounters.version,
       storeVersion: storeCounters.version,
       pendingOpResultId: operations.resultId,
+      hasChangedTags: sql<boolean>`exists (
+        select from ${tags}
+        where ${tags.storeId} = ${stores.id} and ${tags.version} > ${placeholder('sinceVersion')})`,
+      term: terms,
     })
     .from(stores)
     .innerJoin(chains, eq(chains.id, stores.chainId))
@@ -48,7 +64,9 @@ const getHeadQuery = definePreparedQuery((db) =>
         eq(operations.clientOpId, placeholder('pendingOpId')),
       ),
     )
+    .leftJoin(terms, sql`${terms.id} = any(${changedTermIds})`)
     .where(eq(stores.id, placeholder('storeId')))
+    .orderBy(terms.version, terms.id)
     .prepare('select_sync_head'),
 );
 
@@ -66,16 +84,26 @@ export async function readHead(
   db: Queryable,
   user: User,
   query: { storeId?: string; pendingOpId?: string },
+  sinceVersion: number | null = null,
 ): Promise<SyncHead> {
   const storeId = query.storeId ?? user.storeId ?? (await findFirstStoreId(db, user));
-  const [row] = await getHeadQuery(db).execute({
+  const rows = await getHeadQuery(db).execute({
     storeId,
+    sinceVersion,
     userId: user.id,
     pendingOpId: query.pendingOpId ?? null,
   });
+  const [row] = rows;
   if (!row || !canAccessStore(user, { chainId: row.chain.id, storeId })) {
     throw new ProblemError('not_found', `Store ${storeId} was not found`);
   }
-  const { chainVersion, storeVersion, ...head } = row;
-  return { ...head, versions: { chain: chainVersion, store: storeVersion } };
+  const isComplete = !row.hasChangedTags && rows.length <= MAX_HEAD_TERM_COUNT;
+  return {
+    epoch: row.epoch,
+    chain: row.chain,
+    storeId: row.storeId,
+    versions: { chain: row.chainVersion, store: row.storeVersion },
+    pendingOpResultId: row.pendingOpResultId,
+    changedTerms: isComplete ? rows.flatMap(({ term }) => term ?? []) : null,
+  };
 }

@@ -1,20 +1,24 @@
-import { CLOSED_TERM_RETENTION_DAYS } from '@shelfround/domain';
-import { MS_PER_DAY } from '../../clock';
-import { readSnapshot } from '../../db/database';
-import { ProblemError } from '../../problem-error';
+import { isDeepStrictEqual } from 'node:util';
+import { readSnapshot, type Queryable } from '../../db/database';
 import type { SyncPage, User } from '../../schemas/entities';
-import { requireSessionUser } from '../auth/authenticate';
+import { requireSessionUser, type Authentication } from '../auth/authenticate';
 import type { ServiceContext } from '../context';
 import { decodeCursor, encodeCursor } from '../cursor-codec';
 import { toChain } from '../entities';
-import { cursorSchema, type Cursor, type Position, type StreamName } from './cursor';
+import {
+  createInitialCursor,
+  cursorSchema,
+  getEndPositions,
+  isValidCursor,
+  parseCursor,
+  type Cursor,
+  type Position,
+  type StreamName,
+} from './cursor';
 import { readHead, type SyncHead } from './read-head';
-import { createStreams, type PageRows, type Stream } from './streams';
+import { addTerm, createEmptyRows, createStreams, type PageRows, type Stream } from './streams';
 
 export const SYNC_PAGE_SIZE = 2000;
-
-const EARLIEST_EXPIRY_DATE = '1900-01-01';
-const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 
 export interface SyncQuery {
   storeId?: string;
@@ -22,50 +26,15 @@ export interface SyncQuery {
   pendingOpId?: string;
 }
 
+interface PageContent {
+  user: User;
+  head: SyncHead;
+  rows: PageRows;
+  hasMore: boolean;
+  cursor: Omit<Cursor, 'positions'> & { positions: Positions };
+}
+
 type Positions = Record<StreamName, Position | null>;
-
-function createInitialCursor(
-  user: User,
-  { epoch, storeId, versions }: SyncHead,
-  now: Date,
-): Cursor {
-  const closedSince = new Date(now.getTime() - CLOSED_TERM_RETENTION_DAYS * MS_PER_DAY);
-  const start: Position<number> = [0, NIL_UUID];
-  return {
-    epoch,
-    storeId,
-    role: user.role,
-    baseline: versions,
-    remainingRowCount: 0,
-    positions: {
-      stores: start,
-      sections: start,
-      users: start,
-      cards: start,
-      tags: start,
-      openTerms: [EARLIEST_EXPIRY_DATE, NIL_UUID],
-      closedTerms: [closedSince.toISOString(), NIL_UUID],
-      changedTerms: [versions.store, null],
-    },
-  };
-}
-
-function parseCursor(text: string, user: User, { epoch, storeId, versions }: SyncHead): Cursor {
-  const cursor = decodeCursor(cursorSchema, text);
-  const isValid =
-    cursor?.epoch === epoch &&
-    cursor.storeId === storeId &&
-    cursor.role === user.role &&
-    cursor.positions.stores[0] <= versions.chain &&
-    cursor.positions.changedTerms[0] <= versions.store;
-  if (!isValid) {
-    throw new ProblemError(
-      'cursor_invalid',
-      'since belongs to another store, role or database epoch; sync again without it',
-    );
-  }
-  return cursor;
-}
 
 /** Returns the streams that may have rows after their position, each with that position. */
 function getPendingStreams(streams: Stream[], positions: Positions): [Stream, Position][] {
@@ -80,15 +49,7 @@ async function readRows(
   streams: Stream[],
   startPositions: Positions,
 ): Promise<{ rows: PageRows; rowCount: number; positions: Positions }> {
-  const rows: PageRows = {
-    stores: [],
-    sections: [],
-    users: [],
-    cards: [],
-    tags: [],
-    terms: [],
-    deleted: { sections: [], cards: [], tags: [], terms: [] },
-  };
+  const rows = createEmptyRows();
   const positions = { ...startPositions };
   let rowCount = 0;
 
@@ -112,12 +73,12 @@ async function countRemainingRows(streams: Stream[], positions: Positions): Prom
   return rowCount;
 }
 
-/** Reads the next page of changes in one snapshot. */
-export function readSyncPage(
+/** Reads a page of any streams, in one snapshot. */
+function readStreamPage(
   { db, clock }: ServiceContext,
   sessionId: string,
   query: SyncQuery,
-): Promise<SyncPage> {
+): Promise<PageContent> {
   return readSnapshot(db, async (tx) => {
     // Read again, so that the user's role and store are those of this snapshot.
     const user = await requireSessionUser(tx, sessionId);
@@ -133,17 +94,56 @@ export function readSyncPage(
     let remainingRowCount = hasMore ? cursor.remainingRowCount - rowCount : 0;
     if (hasMore && remainingRowCount <= 0)
       remainingRowCount = await countRemainingRows(streams, positions);
-
-    return {
-      cursor: encodeCursor({ ...cursor, remainingRowCount, positions }),
-      hasMore,
-      serverTime: clock().toISOString(),
-      storeId: head.storeId,
-      remainingRowCount,
-      pendingOpResultId: head.pendingOpResultId,
-      currentUser: user,
-      chain: toChain(head.chain),
-      ...rows,
-    };
+    return { user, head, rows, hasMore, cursor: { ...cursor, remainingRowCount, positions } };
   });
+}
+
+/**
+ * Reads the usual page in one statement instead of six: the phone was up to date, and only a few
+ * terms have changed since. Returns undefined in every other case.
+ */
+async function readTermPage(
+  db: Queryable,
+  user: User,
+  query: SyncQuery,
+): Promise<PageContent | undefined> {
+  const cursor = query.since ? decodeCursor(cursorSchema, query.since) : undefined;
+  if (!cursor) return undefined;
+  const cursorVersions = {
+    chain: cursor.positions.stores[0],
+    store: cursor.positions.changedTerms[0],
+  };
+  if (!isDeepStrictEqual(cursor.positions, getEndPositions(cursorVersions))) return undefined;
+
+  const head = await readHead(db, user, query, cursorVersions.store);
+  // A change to `user` since authentication would have moved the chain's version.
+  const isChainUnchanged = head.versions.chain === cursorVersions.chain;
+  if (!head.changedTerms || !isChainUnchanged || !isValidCursor(cursor, user, head))
+    return undefined;
+
+  const rows = createEmptyRows();
+  for (const term of head.changedTerms) addTerm(rows, term);
+  const positions = getEndPositions(head.versions);
+  return { user, head, rows, hasMore: false, cursor: { ...cursor, positions } };
+}
+
+export async function readSyncPage(
+  context: ServiceContext,
+  authentication: Authentication,
+  query: SyncQuery,
+): Promise<SyncPage> {
+  const { user, head, rows, hasMore, cursor } =
+    (await readTermPage(context.db, authentication.user, query)) ??
+    (await readStreamPage(context, authentication.sessionId, query));
+  return {
+    cursor: encodeCursor(cursor),
+    hasMore,
+    serverTime: context.clock().toISOString(),
+    storeId: head.storeId,
+    remainingRowCount: cursor.remainingRowCount,
+    pendingOpResultId: head.pendingOpResultId,
+    currentUser: user,
+    chain: toChain(head.chain),
+    ...rows,
+  };
 }

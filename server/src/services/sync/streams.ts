@@ -86,7 +86,19 @@ function createStream<Table extends PgTable>(
   };
 }
 
-function addTerm(page: PageRows, row: TermRow): void {
+export function createEmptyRows(): PageRows {
+  return {
+    stores: [],
+    sections: [],
+    users: [],
+    cards: [],
+    tags: [],
+    terms: [],
+    deleted: { sections: [], cards: [], tags: [], terms: [] },
+  };
+}
+
+export function addTerm(page: PageRows, row: TermRow): void {
   if (row.deletedAt) page.deleted.terms.push(toTermTombstone(row));
   else page.terms.push(toTerm(row));
 }

@@ -1,11 +1,12 @@
 import { defineBatchedQuery } from '../../db/batched-query';
+import type { Database } from '../../db/database';
 import { CHANGE_CHANNEL, type ChangeEvent } from '../versions';
 
 /**
  * Announces a committed term write. A NOTIFY inside the write would hold a cluster-wide lock during
  * the commit's disk flush, and so serialize the commits of all stores.
  */
-export const notifyTermChange = defineBatchedQuery(async (db, events: ChangeEvent[]) => {
+export const notifyTermChange = defineBatchedQuery(async (db: Database, events: ChangeEvent[]) => {
   await db.$client
     .query({
       name: 'notify_term_changes',

@@ -1,6 +1,6 @@
 import type { IsoDate } from '@shelfround/domain';
-import { and, eq, isNull, sql } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { defineBatchedQuery } from '../../db/batched-query';
 import { definePreparedQuery, type Queryable } from '../../db/database';
 import {
   cards,
@@ -14,8 +14,7 @@ import {
   type TermRow,
 } from '../../db/schema';
 
-// An alias, unlike an interface, is assignable to Drizzle's record of placeholder values.
-export type TermStateKey = {
+export interface TermStateKey {
   userId: string;
   clientOpId: string;
   storeId: string;
@@ -26,7 +25,7 @@ export type TermStateKey = {
   newTermId: string;
   expiryDate: IsoDate | null;
   tagIds: string[];
-};
+}
 
 /** Everything that a term write depends on, read in one snapshot at `storeVersion`. */
 export interface TermState {
@@ -43,61 +42,76 @@ export interface TermState {
   openTermOnDate: TermRow | null;
 }
 
-const { placeholder } = sql;
-const targetTerms = alias(terms, 'target_terms');
-
-const getStateQuery = definePreparedQuery((db) =>
-  db
+// Each lookup is a subquery that runs once per key. With joins, PostgreSQL would plan for 100 keys,
+// and read whole tables even for a batch of one.
+const getStatesQuery = definePreparedQuery((db) => {
+  const store = db
     .select({
       chainId: stores.chainId,
-      storeVersion: versionCounters.version,
       timezone: stores.timezone,
       removalLeadDays: stores.removalLeadDays,
-      discountDays: sections.discountDays,
-      isRecorded: sql<boolean>`exists (
-        select from ${operations}
-        where ${operations.userId} = ${placeholder('userId')}
-          and ${operations.clientOpId} = ${placeholder('clientOpId')})`,
-      isNewTermIdInUse: sql<boolean>`exists (
-        select from ${terms} where ${terms.id} = ${placeholder('newTermId')})`,
+      storeVersion: versionCounters.version,
+      keyIndex: sql<number>`key.index`.as('key_index'),
+      discountDays: sql<number | null>`(
+        select (select ${sections.discountDays} from ${sections} where ${sections.id} = ${cards.sectionId})
+        from ${cards}
+        where ${cards.id} = key."itemId" and ${cards.chainId} = ${stores.chainId}
+          and ${cards.deletedAt} is null)`.as('discount_days'),
+      isRecorded: sql<boolean>`(
+        select count(*) > 0 from ${operations}
+        where ${operations.userId} = key."userId"
+          and ${operations.clientOpId} = key."clientOpId")`.as('is_recorded'),
+      isNewTermIdInUse: sql<boolean>`(
+        select count(*) > 0 from ${terms} where ${terms.id} = key."newTermId")`.as('is_id_in_use'),
       existingTagIds: sql<string[]>`array(
         select ${tags.id} from ${tags}
         where ${tags.storeId} = ${stores.id} and ${tags.deletedAt} is null
-          and ${tags.id} in (select unnest(${placeholder('tagIds')}::uuid[])))`,
-      target: targetTerms,
-      openTermOnDate: terms,
+          and ${tags.id} = any(key."tagIds"))`.as('existing_tag_ids'),
     })
     .from(stores)
     .innerJoin(versionCounters, eq(versionCounters.scopeId, stores.id))
-    .leftJoin(
-      cards,
-      and(
-        eq(cards.id, placeholder('itemId')),
-        eq(cards.chainId, stores.chainId),
-        isNull(cards.deletedAt),
-      ),
+    .where(eq(stores.id, sql`key."storeId"`))
+    .limit(1)
+    .as('store');
+  const selectTerm = (condition?: SQL) => db.select().from(terms).where(condition).limit(1);
+  const isOpenOnDate = and(
+    eq(terms.storeId, sql`key."storeId"`),
+    eq(terms.expiryDate, sql`key."expiryDate"`),
+    eq(terms.itemId, sql`key."itemId"`),
+    isOpenTerm,
+  );
+
+  return db
+    .select()
+    .from(
+      sql`json_to_recordset(${sql.placeholder('keys')}) as key (
+        index integer, "userId" uuid, "clientOpId" uuid, "storeId" uuid, "itemId" uuid,
+        "targetId" uuid, "newTermId" uuid, "expiryDate" date, "tagIds" uuid[])`,
     )
-    .leftJoin(sections, eq(sections.id, cards.sectionId))
-    .leftJoin(targetTerms, eq(targetTerms.id, placeholder('targetId')))
-    .leftJoin(
-      terms,
-      and(
-        eq(terms.storeId, stores.id),
-        eq(terms.itemId, placeholder('itemId')),
-        eq(terms.expiryDate, placeholder('expiryDate')),
-        isOpenTerm,
-      ),
-    )
-    .where(eq(stores.id, placeholder('storeId')))
-    .prepare('select_term_state'),
-);
+    .crossJoinLateral(store)
+    .leftJoinLateral(selectTerm(eq(terms.id, sql`key."targetId"`)).as('target'), sql`true`)
+    .leftJoinLateral(selectTerm(isOpenOnDate).as('openTermOnDate'), sql`true`)
+    .prepare('select_term_states');
+});
+
+const readStatesBatched = defineBatchedQuery(async (db: Queryable, keys: TermStateKey[]) => {
+  const rows = await getStatesQuery(db).execute({
+    keys: JSON.stringify(keys.map((key, index) => ({ ...key, index }))),
+  });
+  return new Map(
+    rows.map(({ store, target, openTermOnDate }) => [
+      keys[store.keyIndex],
+      { ...store, target, openTermOnDate },
+    ]),
+  );
+});
 
 /** Follows `mergedIntoId` from the target. Returns undefined if the store does not exist. */
 export async function readTermState(
   db: Queryable,
   key: TermStateKey,
 ): Promise<TermState | undefined> {
-  const [state] = await getStateQuery(db).execute(key);
+  const state = (await readStatesBatched(db, key)).get(key);
   const mergedIntoId = state?.target?.mergedIntoId;
   return mergedIntoId ? readTermState(db, { ...key, targetId: mergedIntoId }) : state;
 }

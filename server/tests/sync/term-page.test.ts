@@ -1,0 +1,44 @@
+import { addDays } from '@shelfround/domain';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { MAX_HEAD_TERM_COUNT } from '../../src/services/sync/read-head';
+import { createChainFixture, TEST_TODAY, useTestApp, type ChainFixture } from '../support';
+
+const testApp = useTestApp();
+let chain: ChainFixture;
+let since: string;
+
+beforeEach(async () => {
+  chain = await createChainFixture(testApp);
+  since = (await chain.worker.sync()).cursor;
+});
+
+describe('a phone that was up to date', () => {
+  it.each([0, 1, MAX_HEAD_TERM_COUNT, MAX_HEAD_TERM_COUNT + 1, MAX_HEAD_TERM_COUNT + 2])(
+    'receives %i new terms in order, and only once',
+    async (termCount) => {
+      const terms = [];
+      while (terms.length < termCount) {
+        terms.push(await chain.createTerm({ expiryDate: addDays(TEST_TODAY, terms.length) }));
+      }
+
+      const page = await chain.worker.sync({ since });
+
+      expect(page.terms).toEqual(terms);
+      expect((await chain.worker.sync({ since: page.cursor })).terms).toEqual([]);
+    },
+  );
+
+  it('receives a new tag together with a term', async () => {
+    const { id } = await chain.addTag();
+    const term = await chain.createTerm();
+
+    expect(await chain.worker.sync({ since })).toMatchObject({ tags: [{ id }], terms: [term] });
+  });
+
+  it('receives a new card together with a term', async () => {
+    const { id } = await chain.addCard();
+    const term = await chain.createTerm();
+
+    expect(await chain.worker.sync({ since })).toMatchObject({ cards: [{ id }], terms: [term] });
+  });
+});
