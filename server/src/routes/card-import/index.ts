@@ -1,18 +1,21 @@
 import { LIMITS } from '@shelfround/domain';
-import pLimit from 'p-limit';
 import { selectLanguage } from '../../language';
 import { createTemplate } from '../../services/card-import/create-template';
 import { importCards, previewImport } from '../../services/card-import/import-cards';
-import { readUpload } from '../read-upload';
 import type { RoutePlugin } from '../route-plugin';
 import { sendWorkbook, WORKBOOK_RESPONSE } from '../send-workbook';
+import { createUploadQueue } from '../upload-queue';
 import { importQuerySchema, importResultSchema } from './schemas';
 
-// Each import takes a child process and a database connection; further ones wait their turn.
+// Each import takes a child process and a database connection.
 const MAX_CONCURRENT_IMPORTS = 2;
 
 export const cardImportRoutes: RoutePlugin = async (app) => {
-  const runLimited = pLimit(MAX_CONCURRENT_IMPORTS);
+  const enqueueUpload = createUploadQueue({
+    maxFileBytes: LIMITS.importBytes,
+    tooLargeCode: 'import_too_large',
+    concurrency: MAX_CONCURRENT_IMPORTS,
+  });
 
   app.post(
     '/cards/import',
@@ -25,11 +28,12 @@ export const cardImportRoutes: RoutePlugin = async (app) => {
         response: { 200: importResultSchema },
       },
     },
-    async (request) => {
+    (request) => {
       const { clientOpId, dryRun } = request.query;
-      const file = await readUpload(request, LIMITS.importBytes, 'import_too_large');
       const runImport = dryRun === 'true' ? previewImport : importCards;
-      return runLimited(() => runImport(app.dependencies, request.user, { clientOpId, file }));
+      return enqueueUpload(request, (file) =>
+        runImport(app.dependencies, request.user, { clientOpId, file }),
+      );
     },
   );
 

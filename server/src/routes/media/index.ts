@@ -1,11 +1,10 @@
 import { LIMITS } from '@shelfround/domain';
-import pLimit from 'p-limit';
 import { z } from 'zod';
 import { idParamsSchema, operationSchema } from '../../schemas/fields';
 import { PHOTO_CONTENT_TYPE } from '../../services/media/encode-photo';
 import { readPhoto, savePhoto } from '../../services/media/photos';
-import { readUpload } from '../read-upload';
 import type { RoutePlugin } from '../route-plugin';
+import { createUploadQueue } from '../upload-queue';
 
 // Decoding a progressive JPEG at the pixel limit takes about 200 MB.
 const MAX_CONCURRENT_ENCODINGS = 2;
@@ -23,7 +22,11 @@ const PHOTO_RESPONSE = {
 
 export const mediaRoutes: RoutePlugin = async (app) => {
   const { dependencies } = app;
-  const runLimited = pLimit(MAX_CONCURRENT_ENCODINGS);
+  const enqueueUpload = createUploadQueue({
+    maxFileBytes: LIMITS.photoBytes,
+    tooLargeCode: 'photo_too_large',
+    concurrency: MAX_CONCURRENT_ENCODINGS,
+  });
 
   app.post(
     '/media',
@@ -37,10 +40,9 @@ export const mediaRoutes: RoutePlugin = async (app) => {
       },
     },
     async (request, reply) => {
-      const bytes = await readUpload(request, LIMITS.photoBytes, 'photo_too_large');
-      const upload = { clientOpId: request.query.clientOpId, bytes };
-      const { url, isCreated } = await runLimited(() =>
-        savePhoto(dependencies, request.user, upload),
+      const { clientOpId } = request.query;
+      const { url, isCreated } = await enqueueUpload(request, (bytes) =>
+        savePhoto(dependencies, request.user, { clientOpId, bytes }),
       );
       return reply.code(isCreated ? 201 : 200).send({ url });
     },
