@@ -1,4 +1,5 @@
 import { normalizeSearchText } from '@shelfround/domain';
+import { cleanText } from './clean-text';
 import { HEADER_NAMES } from './header-names';
 import { CATALOG_FIELDS, type CatalogField, type TableRow } from './types';
 
@@ -48,5 +49,5 @@ export function findHeader(rows: TableRow[], options: HeaderOptions): Header | u
 
 export function getIgnoredColumnNames({ cells, columnIndexes }: Header): string[] {
   const usedIndexes = new Set(columnIndexes.values());
-  return cells.map((cell) => cell.trim()).filter((name, index) => name && !usedIndexes.has(index));
+  return cells.map(cleanText).filter((name, index) => name && !usedIndexes.has(index));
 }

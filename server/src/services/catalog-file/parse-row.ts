@@ -1,4 +1,5 @@
 import { LIMITS } from '@shelfround/domain';
+import { cleanText } from './clean-text';
 import type { Header } from './find-header';
 import type {
   CatalogField,
@@ -20,15 +21,6 @@ const DAY_COUNT_PATTERN =
   /^(\d+)(?:[.,]0{1,2})? ?(?:d|days?|д|дн|день|дня|дней|сут|сутки|суток|tage?|j|jours?|d[ií]as?)?\.?$/i;
 
 export type ParsedRow = { row: CatalogRow; warnings: RowWarning[] } | { error: RowError };
-
-/** Drops invisible characters, NUL included, and turns each run of white space into one space. */
-function cleanText(cell: string): string {
-  return cell
-    .replace(/[\u200b\ufeff\p{Surrogate}]|(?!\s)\p{Cc}/gu, '')
-    .replace(/\s+/g, ' ')
-    .trim()
-    .normalize();
-}
 
 /** Converts full-width digits, and unwraps `'0042`, `="0042"` and `42.0`. */
 function cleanCode(text: string): string {
