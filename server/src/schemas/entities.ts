@@ -53,7 +53,7 @@ export const userSchema = z
   })
   .meta({ id: 'User' });
 
-export const userNameSchema = z.object({ id, displayName: z.string() }).meta({ id: 'UserName' });
+const userNameSchema = z.object({ id, displayName: z.string() }).meta({ id: 'UserName' });
 
 export const sectionSchema = z
   .object({
@@ -115,7 +115,7 @@ export const termSchema = z
 
 export const tombstoneSchema = z.object({ id, version }).meta({ id: 'Tombstone' });
 
-export const termTombstoneSchema = z
+const termTombstoneSchema = z
   .object({ id, version, mergedIntoId: id.nullable() })
   .meta({ id: 'TermTombstone' });
 

@@ -7,7 +7,7 @@ export type NewSection = Pick<SectionRow, 'id' | 'name' | 'sortOrder'>;
 
 export interface SectionResolver {
   fallbackSectionId: string;
-  /** The sections that `getSectionId` has had to invent, in floor order after the existing ones. */
+  /** The sections that `getSectionId` has created, in floor order after the existing ones. */
   newSections: NewSection[];
   isReservedName(name: string): boolean;
   getSectionId(name: string): string;

@@ -54,7 +54,7 @@ async function* readSummary(request: ReportRequest): AsyncGenerator<SheetRow[]> 
     .groupBy(actionLogs.userId, actionLogs.action);
   const actingUserIds = [...new Set(totals.map(({ userId }) => userId))];
   const isCurrentEmployee = and(eq(users.storeId, store.id), eq(users.active, true));
-  const people = await db
+  const employees = await db
     .select({ id: users.id, name: users.displayName, role: users.role, active: users.active })
     .from(users)
     .where(
@@ -66,7 +66,7 @@ async function* readSummary(request: ReportRequest): AsyncGenerator<SheetRow[]> 
     .orderBy(users.displayName, users.id);
 
   const totalsByKey = new Map(totals.map((total) => [`${total.userId}:${total.action}`, total]));
-  yield people.map(({ id, name, role, active }) => {
+  yield employees.map(({ id, name, role, active }) => {
     const counts = SUMMARY_ACTIONS.map(
       (action) => totalsByKey.get(`${id}:${action}`)?.actionCount ?? 0,
     );

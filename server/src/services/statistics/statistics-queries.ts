@@ -1,5 +1,6 @@
 import { addDays } from '@shelfround/domain';
-import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, between, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { countWhere } from '../../db/aggregates';
 import { getOnlyRow, type Queryable } from '../../db/database';
 import { stores, terms } from '../../db/schema';
 import type { Statistics } from '../../schemas/statistics';
@@ -39,12 +40,8 @@ function isSelected({ isSelectedStore, period }: TermSelection): SQL | undefined
       { from: addDays(period.from, -1), to: addDays(period.to, 1) },
       'UTC',
     ),
-    isInPeriod(terms.closedAt, period, stores.timezone),
+    between(closedDate, period.from, period.to),
   );
-}
-
-function countWhere(condition: SQL): SQL<number> {
-  return sql`count(*) filter (where ${condition})`.mapWith(Number);
 }
 
 export function selectWeekTotals(db: Queryable, selection: TermSelection): Promise<WeekTotals[]> {

@@ -15,10 +15,14 @@ async function recheckSubscription(
   const verifier = receiptVerifiers[platform];
   if (!verifier) return;
 
-  const answer = await verifier.verifyReceipt(purchaseId);
+  const verifiedPurchase = await verifier.verifyReceipt(purchaseId);
   // The purchase may be unknown by now, or have been renewed on behalf of another chain.
-  const isOwn = answer?.purchaseId === purchaseId && (answer.chainId ?? chainId) === chainId;
-  const purchase = isOwn ? answer : { purchaseId, chainId, entitlement: ENTITLEMENTS.ended };
+  const isOwn =
+    verifiedPurchase?.purchaseId === purchaseId &&
+    (verifiedPurchase.chainId ?? chainId) === chainId;
+  const purchase = isOwn
+    ? verifiedPurchase
+    : { purchaseId, chainId, entitlement: ENTITLEMENTS.ended };
 
   const checkedAt = clock();
   if (purchase.entitlement.plan === plan && purchase.entitlement.status === status) {
@@ -29,7 +33,7 @@ async function recheckSubscription(
   } else {
     await runTransaction(db, (tx) => savePurchase(tx, { chainId, platform, purchase, checkedAt }));
   }
-  if (isOwn) await answer.acknowledgePurchase?.();
+  if (isOwn) await verifiedPurchase.acknowledgePurchase?.();
 }
 
 /**
