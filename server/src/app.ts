@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import websocket from '@fastify/websocket';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
@@ -9,6 +8,7 @@ import { registerConnectionDraining } from './plugins/connection-draining';
 import { registerOpenApi } from './plugins/openapi';
 import { registerProblemDetails, sendProblem } from './plugins/problem-details';
 import { RequestLogController } from './plugins/request-logging';
+import { registerSecurityHeaders } from './plugins/security-headers';
 import { handleSocketError } from './realtime/hub-connection';
 import { MAX_HUB_MESSAGE_BYTES } from './realtime/protocol';
 import { ROUTE_PLUGINS } from './routes';
@@ -57,7 +57,7 @@ export async function buildApp(
 
   await options.extendApp?.(app);
   await registerOpenApi(app);
-  await app.register(helmet);
+  registerSecurityHeaders(app);
   await app.register(multipart);
   await app.register(websocket, {
     options: SOCKET_OPTIONS,

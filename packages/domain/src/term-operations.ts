@@ -44,7 +44,6 @@ function splitUnseenPieces(term: TermRecord, operation: ChangeTermOperation): Te
 
 function createTerm(operation: CreateTermOperation, context: TermOperationContext): Effect {
   const created: TermRecord = {
-    ...NO_PRICE_TAG,
     id: operation.id,
     storeId: operation.storeId,
     itemId: operation.itemId,
@@ -57,6 +56,7 @@ function createTerm(operation: CreateTermOperation, context: TermOperationContex
     createdAt: operation.occurredAt,
     closedBy: null,
     closedAt: null,
+    ...NO_PRICE_TAG,
   };
   const term = context.openTermOnDate ? mergeTerms(context.openTermOnDate, created) : created;
   return { term, deletedTerm: null, savedTerms: [term], affectedQuantity: operation.quantity };

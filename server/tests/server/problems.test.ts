@@ -77,3 +77,9 @@ it('logs a failed query without its parameters or its row', async () => {
   expect(log).toContain('always_fails');
   expect(log).not.toMatch(new RegExp(`argon2|example.com|${TEST_PASSWORD}`));
 });
+
+it('sets the security headers on a refusal', async () => {
+  const { headers } = await testApp.app.inject('/sync');
+
+  expect(headers['x-content-type-options']).toBe('nosniff');
+});

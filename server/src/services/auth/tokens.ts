@@ -1,6 +1,8 @@
 import { createSigner, createVerifier, TokenError } from 'fast-jwt';
 import { z } from 'zod';
 
+const VERIFIED_TOKEN_CACHE_SIZE = 5_000;
+
 const accessClaimsSchema = z.object({ sub: z.string(), sid: z.string(), exp: z.number() });
 const refreshClaimsSchema = z.object({ secret: z.string(), generation: z.number() });
 
@@ -32,6 +34,7 @@ function createTokenCodec<Claims extends object>(
     allowedAud: audience,
     requiredClaims: ['aud'],
     ignoreExpiration: true,
+    cache: VERIFIED_TOKEN_CACHE_SIZE,
   });
   return {
     sign: (claims) => sign(claims),

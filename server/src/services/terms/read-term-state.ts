@@ -96,12 +96,12 @@ const getStatesQuery = definePreparedQuery((db) => {
 
 const readStatesBatched = defineBatchedQuery(async (db: Queryable, keys: TermStateKey[]) => {
   const rows = await getStatesQuery(db).execute({
-    keys: JSON.stringify(keys.map((key, index) => ({ ...key, index }))),
+    keys: JSON.stringify(keys.map((key, index) => ({ index, ...key }))),
   });
   return new Map(
     rows.map(({ store, target, openTermOnDate }) => [
       keys[store.keyIndex],
-      { ...store, target, openTermOnDate },
+      { target, openTermOnDate, ...store },
     ]),
   );
 });

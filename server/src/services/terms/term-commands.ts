@@ -25,7 +25,7 @@ export function createTerm(
 ): Promise<TermWriteResult> {
   const now = clock();
   const occurredAt = capOccurredAt(input.occurredAt, now);
-  const operation: CreateTermOperation = { ...input, action: 'create', occurredAt };
+  const operation: CreateTermOperation = { action: 'create', ...input, occurredAt };
   return writeTerm(db, {
     user,
     operation,
