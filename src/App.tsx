@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { createAppClient } from './auth/app-client';
 import { createClientDependencies } from './auth/client-dependencies';
 import type { AppClient } from './auth/types';
-import { ErrorBoundary, ToastHost } from './components';
+import { DoubleTapGuard, ErrorBoundary, ToastHost } from './components';
 import { ServicesContext, type Services } from './context';
 import { AppearanceProvider } from './context/AppearanceProvider';
 import { createPreferencesStore } from './context/preferences-store';
@@ -48,10 +48,12 @@ export function App(props: AppProps): ReactElement {
         <KeyboardProvider>
           <ServicesContext value={services}>
             <AppearanceProvider>
-              <ErrorBoundary onError={platform.crashReporter.recordError}>
-                {hasPreferences ? <RootNavigator /> : <LaunchScreen />}
-                <ToastHost />
-              </ErrorBoundary>
+              <DoubleTapGuard>
+                <ErrorBoundary onError={platform.crashReporter.recordError}>
+                  {hasPreferences ? <RootNavigator /> : <LaunchScreen />}
+                  <ToastHost />
+                </ErrorBoundary>
+              </DoubleTapGuard>
             </AppearanceProvider>
           </ServicesContext>
         </KeyboardProvider>

@@ -7,6 +7,7 @@ import { createFakeTextRecognizer } from '../stand-ins/fake-text-recognizer';
 import { createMemoryAppState, type MemoryAppState } from '../stand-ins/memory-app-state';
 import { createMemoryNetwork, type MemoryNetwork } from '../stand-ins/memory-network';
 import type { ControllablePlatform } from '../stand-ins/memory-platform';
+import { createRecordingAppearance } from '../stand-ins/recording-appearance';
 import { createRecordingHaptics } from '../stand-ins/recording-haptics';
 import { createStorageKeychain } from '../stand-ins/storage-keychain';
 import { createBrowserFiles } from './browser-files';
@@ -64,6 +65,7 @@ export async function createPreviewPlatform(serverUrl: string): Promise<PreviewP
     photos,
     textRecognizer: createFakeTextRecognizer(),
     DateTimePicker: BrowserDateTimePicker,
+    appearance: createRecordingAppearance(),
     haptics: createRecordingHaptics(),
     reminders: createFakeReminders(),
     files: createBrowserFiles((text) => {

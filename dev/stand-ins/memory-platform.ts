@@ -8,6 +8,7 @@ import { createMemoryFiles, type MemoryFiles } from './memory-files';
 import { createMemoryNetwork, type MemoryNetwork } from './memory-network';
 import { createMemoryPhotos, type MemoryPhotos } from './memory-photos';
 import { createMemoryStorage, type MemoryStorage } from './memory-storage';
+import { createRecordingAppearance, type RecordingAppearance } from './recording-appearance';
 import { createRecordingHaptics, type RecordingHaptics } from './recording-haptics';
 import { createStorageKeychain } from './storage-keychain';
 import { TextDateTimePicker } from './TextDateTimePicker';
@@ -16,6 +17,7 @@ import { TextDateTimePicker } from './TextDateTimePicker';
 export interface ControllablePlatform extends PlatformServices {
   network: MemoryNetwork;
   appState: MemoryAppState;
+  appearance: RecordingAppearance;
   camera: FakeCamera;
   textRecognizer: FakeTextRecognizer;
   haptics: RecordingHaptics;
@@ -42,6 +44,7 @@ export function createMemoryPlatform(locale: Partial<DeviceLocale> = {}): Memory
     keychain: createStorageKeychain(),
     network: createMemoryNetwork(),
     appState: createMemoryAppState(),
+    appearance: createRecordingAppearance(),
     camera: createFakeCamera({ takePhoto: async () => photos.addPhoto() }),
     photos,
     textRecognizer: createFakeTextRecognizer(),

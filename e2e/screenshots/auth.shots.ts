@@ -1,3 +1,4 @@
+import { TestApi } from '../support/api';
 import { captureState } from '../support/capture-state';
 import { DEMO_LOGINS, test } from '../support/fixtures';
 
@@ -57,4 +58,28 @@ test('first load', async ({ openPhone }) => {
   await (await syncRequest).abort();
   await page.getByText('Couldn’t load your store').waitFor();
   await captureState(page, 'store-load-failed');
+});
+
+test('session expired', async ({ openPhone, server }) => {
+  const page = await openPhone(DEMO_LOGINS.harbourWorker);
+  const otherPhone = await TestApi.signIn(server.url, DEMO_LOGINS.harbourWorker);
+  const { currentUser } = await otherPhone.getSnapshot();
+  const admin = await TestApi.signIn(server.url, DEMO_LOGINS.admin);
+  await admin.write('PATCH', `/users/${currentUser.id}`, { password: 'another-password' });
+  await page.getByText(/^You were signed out/).waitFor();
+  await captureState(page, 'sign-in-session-expired');
+});
+
+test('crash', async ({ openPhone }) => {
+  const page = await openPhone(DEMO_LOGINS.harbourWorker);
+  await page.evaluate(() => {
+    Object.defineProperty(Intl.DateTimeFormat.prototype, 'format', {
+      value: () => {
+        throw new Error('Date formatting failed.');
+      },
+    });
+  });
+  await page.getByRole('tab', { name: 'Terms' }).click();
+  await page.getByText('Something went wrong').waitFor();
+  await captureState(page, 'crash');
 });

@@ -2,6 +2,15 @@ import { TestApi } from '../support/api';
 import { captureState } from '../support/capture-state';
 import { DEMO_LOGINS, test } from '../support/fixtures';
 
+/** Marks every term on the removal list as sold out, as a colleague. */
+async function sellOutRemovalList(serverUrl: string): Promise<void> {
+  const colleague = await TestApi.signIn(serverUrl, DEMO_LOGINS.harbourManager);
+  const { terms } = await colleague.getSnapshot();
+  for (const { id } of terms.filter(({ status }) => status === 'to_remove')) {
+    await colleague.write('PATCH', `/terms/${id}`, { action: 'sold_out' });
+  }
+}
+
 test('unsent and refused changes', async ({ openPhone, server }) => {
   const page = await openPhone(DEMO_LOGINS.harbourWorker);
   await page.getByRole('button', { name: /^Sync status/ }).click();
@@ -29,13 +38,19 @@ test('unsent and refused changes', async ({ openPhone, server }) => {
   await page.getByRole('button', { name: 'Stay signed in' }).click();
   await page.getByRole('button', { name: 'Back' }).click();
 
-  const colleague = await TestApi.signIn(server.url, DEMO_LOGINS.harbourManager);
-  const { terms } = await colleague.getSnapshot();
-  for (const { id } of terms.filter(({ status }) => status === 'to_remove')) {
-    await colleague.write('PATCH', `/terms/${id}`, { action: 'sold_out' });
-  }
+  await sellOutRemovalList(server.url);
   await page.context().setOffline(false);
   await page.getByRole('button', { name: /^3 changes weren’t saved/ }).click();
   await page.getByRole('button', { name: 'Dismiss' }).first().waitFor();
   await captureState(page, 'changes-refused');
+});
+
+test('a colleague closes the open term', async ({ openPhone, server }) => {
+  const page = await openPhone(DEMO_LOGINS.harbourWorker);
+  await page.getByRole('tab', { name: 'Today' }).click();
+
+  await page.getByRole('button', { name: /^Greek yogurt/ }).click();
+  await sellOutRemovalList(server.url);
+  await page.getByText(/^A colleague has just/).waitFor();
+  await captureState(page, 'today-term-closed');
 });

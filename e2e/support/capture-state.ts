@@ -1,5 +1,6 @@
 import { expect, type CDPSession, type Page } from '@playwright/test';
 import { findAccessibilityProblems } from './accessibility';
+import { setFontScale } from './font-scale';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const SMALL_VIEWPORT = { width: 360, height: 640, insets: { top: 24, bottom: 0 } };
@@ -23,24 +24,6 @@ async function waitForLayout(page: Page): Promise<void> {
     for (let frame = 0; frame < 6; frame += 1) await new Promise(requestAnimationFrame);
     await Promise.allSettled([...document.images].map((image) => image.decode()));
   });
-}
-
-/** Imitates the system's font scale, which react-native-web lacks. A scale of 1 restores the page. */
-async function setFontScale(page: Page, fontScale: number): Promise<void> {
-  await page.evaluate((scale) => {
-    for (const element of document.querySelectorAll<HTMLElement>('div[dir], h1[dir], input')) {
-      if (element.closest('[aria-hidden=true]')) continue;
-      const { fontSize, lineHeight } = getComputedStyle(element);
-      element.dataset.unscaledStyle ??= element.style.cssText;
-      element.style.cssText = element.dataset.unscaledStyle;
-      if (scale === 1) {
-        delete element.dataset.unscaledStyle;
-        continue;
-      }
-      element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
-      element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
-    }
-  }, fontScale);
 }
 
 async function saveScreenshot(page: Page, variant: string, name: string): Promise<void> {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
+import { insertNoBreakSpaces } from '../i18n/format-text';
 import { MAX_FONT_SCALE, typography, useColors, type ColorName, type TextVariant } from '../theme';
 
 export interface AppTextProps extends TextProps {
@@ -13,6 +14,7 @@ export function AppText({
   color = 'text',
   align,
   style,
+  children,
   ...textProps
 }: AppTextProps): ReactElement {
   const colors = useColors();
@@ -21,6 +23,8 @@ export function AppText({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
-    />
+    >
+      {typeof children === 'string' ? insertNoBreakSpaces(children) : children}
+    </Text>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../i18n/use-formatter';
-import { spacing, useColors, type ColorName } from '../theme';
+import { MAX_FIXED_WIDTH_FONT_SCALE, spacing, useColors, type ColorName } from '../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -44,6 +44,7 @@ export function BarChart({ bars }: BarChartProps): ReactElement {
               align="center"
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_FIXED_WIDTH_FONT_SCALE}
               style={styles.label}
             >
               {label}

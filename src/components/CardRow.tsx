@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Card } from '../api/types';
 import { useShelfQuery } from '../context';
+import { joinDetails } from '../i18n/format-text';
 import { CardThumbnail } from './CardThumbnail';
 import { ListRow } from './ListRow';
 
@@ -9,7 +10,7 @@ import { ListRow } from './ListRow';
 export function useCardDetails({ plu, sectionId }: Card): string {
   const { t } = useTranslation();
   const section = useShelfQuery((shelf) => shelf.data.sections.get(sectionId));
-  return [plu && t('common.plu', { plu }), section?.name].filter(Boolean).join(' · ');
+  return joinDetails([plu && t('common.plu', { plu }), section?.name]);
 }
 
 export function CardRow({ card, onPress }: { card: Card; onPress: () => void }): ReactElement {
@@ -17,6 +18,7 @@ export function CardRow({ card, onPress }: { card: Card; onPress: () => void }):
     <ListRow
       title={card.title}
       subtitle={useCardDetails(card)}
+      maxSubtitleLines={1}
       leading={<CardThumbnail card={card} />}
       onPress={onPress}
     />

@@ -4,6 +4,7 @@ import { Modal, ScrollView, View } from 'react-native';
 import { createThemedStyles, radius, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { DoubleTapOverlay } from './DoubleTapGuard';
 
 interface ConfirmDialogProps {
   title: string;
@@ -29,10 +30,21 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+
+  // A request that has been sent cannot be cancelled.
+  function cancelUnlessLoading(): void {
+    if (!loading) onCancel();
+  }
+
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onCancel}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={cancelUnlessLoading}
+    >
       <View style={styles.scrim}>
-        <View onAccessibilityEscape={onCancel} style={styles.dialog}>
+        <View onAccessibilityEscape={cancelUnlessLoading} style={styles.dialog}>
           <ScrollView contentContainerStyle={styles.text}>
             <AppText role="heading" variant="title">
               {title}
@@ -45,9 +57,15 @@ export function ConfirmDialog({
             loading={loading}
             onPress={onConfirm}
           />
-          <Button variant="muted" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
+          <Button
+            variant="muted"
+            label={cancelLabel ?? t('common.cancel')}
+            disabled={loading}
+            onPress={onCancel}
+          />
         </View>
       </View>
+      <DoubleTapOverlay />
     </Modal>
   );
 }

@@ -11,6 +11,7 @@ interface IconButtonProps {
   variant?: 'outlined' | 'selected' | 'plain';
   color?: ColorName;
   disabled?: boolean;
+  repeatable?: boolean;
 }
 
 export function IconButton({
@@ -20,12 +21,14 @@ export function IconButton({
   variant = 'outlined',
   color = variant === 'selected' ? 'primary' : 'text',
   disabled,
+  repeatable,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
       aria-label={label}
       disabled={disabled}
+      repeatable={repeatable}
       onPress={onPress}
       style={[styles.button, styles[variant]]}
     >

@@ -13,6 +13,8 @@ export interface ListRowProps extends Pick<
   title: string;
   /** A string, or nested `AppText` for mixed colors. */
   subtitle?: ReactNode;
+  /** Truncates the subtitle, which otherwise wraps. */
+  maxSubtitleLines?: number;
   /** Shown on a disc. Use `leading` for anything else, such as a thumbnail. */
   icon?: IconName;
   /** Tints the disc. `danger` also colors the title. */
@@ -26,6 +28,7 @@ export interface ListRowProps extends Pick<
 export function ListRow({
   title,
   subtitle,
+  maxSubtitleLines,
   icon,
   tone,
   leading,
@@ -41,7 +44,7 @@ export function ListRow({
           {title}
         </AppText>
         {Boolean(subtitle) && (
-          <AppText variant="caption" color="textSecondary">
+          <AppText variant="caption" color="textSecondary" numberOfLines={maxSubtitleLines}>
             {subtitle}
           </AppText>
         )}

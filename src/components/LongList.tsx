@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -29,6 +30,9 @@ export function LongList<Item>({
   const listRef = useRef<FlashListRef<Item>>(null);
   const [paging, setPaging] = useState({ scrollKey, pageCount: 1 });
   if (paging.scrollKey !== scrollKey) setPaging({ scrollKey, pageCount: 1 });
+
+  // A press on the selected tab scrolls its list to the top.
+  useScrollToTop(listRef);
 
   const itemLimit = paging.pageCount * PAGE_SIZE;
   const pagedItems = useMemo(() => items.slice(0, itemLimit), [items, itemLimit]);

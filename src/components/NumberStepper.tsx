@@ -42,6 +42,7 @@ export function NumberStepper({
   return (
     <View style={styles.stepper}>
       <IconButton
+        repeatable
         icon="remove"
         label={t('common.decrease', { label })}
         disabled={value <= min}
@@ -58,6 +59,7 @@ export function NumberStepper({
         style={[styles.input, max > 999 && styles.wideInput]}
       />
       <IconButton
+        repeatable
         icon="add"
         label={t('common.increase', { label })}
         disabled={value >= max}

@@ -2,8 +2,7 @@ import { getSearchTokens, matchesSearchTokens, normalizeSearchText } from '@shel
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
-import { ListRow } from './ListRow';
+import { RadioRow } from './RadioRow';
 import { RowGroup } from './RowGroup';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
@@ -49,13 +48,12 @@ export function OptionSheet<Value extends string | number | null>({
     <Sheet title={title} onClose={onClose} header={searchField}>
       <RowGroup>
         {matches.slice(0, MAX_VISIBLE_OPTIONS).map((option) => (
-          <ListRow
+          <RadioRow
             key={option.value}
-            role="radio"
-            aria-checked={option.value === value}
+            selected={option.value === value}
             title={option.label}
             subtitle={option.description}
-            trailing={option.value === value && <Icon name="checkmark-circle" color="primary" />}
+
             onPress={() => {
               onSelect(option.value);
               onClose();

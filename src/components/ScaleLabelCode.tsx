@@ -2,7 +2,7 @@ import { getInStoreCode } from '@shelfround/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createThemedStyles, radius, spacing } from '../theme';
+import { createThemedStyles, MAX_FIXED_WIDTH_FONT_SCALE, radius, spacing } from '../theme';
 import { AppText } from './AppText';
 
 interface ScaleLabelCodeProps {
@@ -18,7 +18,7 @@ export function ScaleLabelCode({ barcode, prefixLength }: ScaleLabelCodeProps): 
   const prefix = code.slice(0, prefixLength);
   const textProps = {
     variant: 'headline',
-    maxFontSizeMultiplier: 1.2,
+    maxFontSizeMultiplier: MAX_FIXED_WIDTH_FONT_SCALE,
     style: styles.digits,
   } as const;
   return (

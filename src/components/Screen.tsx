@@ -27,7 +27,9 @@ export function Screen({ header, footer, scrollable = true, children }: ScreenPr
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
-      {header && <View style={styles.header}>{header}</View>}
+      {header && (
+        <View style={[styles.header, scrollable && styles.headerAboveScroll]}>{header}</View>
+      )}
       {scrollable ? (
         <KeyboardAwareScrollView
           bottomOffset={footerHeight + FIELD_NOTE_CLEARANCE}
@@ -57,11 +59,12 @@ const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   fixedContent: { flex: 1, paddingHorizontal: spacing.lg },
   header: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  // The gap belongs to the header, so that scrolled content does not touch its buttons.
+  headerAboveScroll: { paddingBottom: spacing.sm },
   content: {
     flexGrow: 1,
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
     paddingBottom: spacing.lg,
   },
   footer: {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, radius, spacing } from '../theme';
+import { createThemedStyles, MAX_FIXED_WIDTH_FONT_SCALE, radius, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -34,6 +34,7 @@ export function SegmentedControl<Value extends string | number>({
                 color={isSelected ? 'onPrimary' : 'textSecondary'}
                 align="center"
                 numberOfLines={2}
+                maxFontSizeMultiplier={MAX_FIXED_WIDTH_FONT_SCALE}
               >
                 {option.label}
               </AppText>

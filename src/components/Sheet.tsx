@@ -1,12 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, durationMs, radius, spacing } from '../theme';
 import { AppText } from './AppText';
+import { DoubleTapOverlay } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
+import { Touchable } from './Touchable';
 
 interface SheetProps {
   title: string;
@@ -21,7 +23,8 @@ interface SheetProps {
 
 /**
  * A bottom sheet that is open while mounted. iOS presents one modal per parent, so render a
- * dialog or picker that opens over a sheet among that sheet's children.
+ * dialog or picker that opens over a sheet among that sheet's children, and never unmount the
+ * two together.
  */
 export function Sheet({
   title,
@@ -40,7 +43,7 @@ export function Sheet({
         behavior="padding"
         style={[styles.scrim, { paddingTop: insets.top + spacing.xl }]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Touchable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <Animated.View
           entering={FadeInDown.duration(durationMs.normal)}
           onAccessibilityEscape={onClose}
@@ -66,6 +69,7 @@ export function Sheet({
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
+      <DoubleTapOverlay />
     </Modal>
   );
 }

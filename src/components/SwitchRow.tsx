@@ -20,7 +20,11 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
       onPress={() => onChange(!value)}
       trailing={
         <View aria-hidden style={{ pointerEvents: 'none' }}>
-          <Switch value={value} trackColor={{ true: colors.primary, false: colors.outline }} />
+          <Switch
+            value={value}
+            thumbColor={colors.switchThumb}
+            trackColor={{ true: colors.primary, false: colors.outline }}
+          />
         </View>
       }
     />

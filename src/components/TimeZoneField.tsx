@@ -2,13 +2,18 @@ import { isTimeZone } from '@shelfround/domain';
 import timeZoneNames from '@vvo/tzdb/time-zones-names.json';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../i18n/format-text';
 import { OptionSheet, type Option } from './OptionSheet';
 import { SelectField } from './SelectField';
 
+/** Returns `Buenos Aires` for `America/Argentina/Buenos_Aires`. */
+export function getTimeZoneCity(timeZone: string): string {
+  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replace(/_/g, ' ');
+}
+
 function createTimeZoneOption(timeZone: string): Option<string> {
-  const parts = timeZone.replace(/_/g, ' ').split('/');
-  const label = parts.pop() ?? timeZone;
-  return { value: timeZone, label, description: parts.join(' · ') };
+  const regions = timeZone.replace(/_/g, ' ').split('/').slice(0, -1);
+  return { value: timeZone, label: getTimeZoneCity(timeZone), description: joinDetails(regions) };
 }
 
 interface TimeZoneFieldProps {
@@ -33,7 +38,7 @@ export function TimeZoneField({ value, hint, onChange }: TimeZoneFieldProps): Re
     <>
       <SelectField
         label={t('common.timeZone')}
-        value={createTimeZoneOption(value).label}
+        value={getTimeZoneCity(value)}
         hint={hint}
         error={error}
         onPress={() => setIsOpen(true)}

@@ -68,7 +68,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.inverseSurface,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
   },
-  message: { flexGrow: 1, flexBasis: 130, paddingVertical: spacing.md },
+  message: { flexGrow: 1, flexBasis: 104, paddingVertical: spacing.md },
   actions: { flexDirection: 'row' },
   action: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.sm },
 }));

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar, useColorScheme } from 'react-native';
 import { createI18n } from '../i18n/create-i18n';
@@ -10,10 +10,13 @@ import { usePlatform, usePreferences } from './services';
 
 /** Provides the color scheme, texts and formats that the preferences or the device select. */
 export function AppearanceProvider({ children }: { children: ReactNode }): ReactElement {
-  const { locale } = usePlatform();
+  const { appearance, locale } = usePlatform();
   const preferences = usePreferences();
   const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = preferences.theme === 'system' ? deviceScheme : preferences.theme;
+  useEffect(() => {
+    appearance.setTheme(preferences.theme);
+  }, [appearance, preferences.theme]);
 
   const { languageTag, dateOrder } = locale.getDeviceLocale();
   const language =

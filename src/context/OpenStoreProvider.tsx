@@ -5,7 +5,7 @@ import type { AppStateMonitor } from '../platform';
 import { ShelfIndex } from '../sync/shelf';
 import type { SyncEngine } from '../sync/types';
 import { OpenStoreContext, type OpenStore } from './open-store';
-import { usePlatform } from './services';
+import { useHideToast, usePlatform } from './services';
 
 const DATE_CHECK_INTERVAL_MS = 15_000;
 
@@ -45,6 +45,7 @@ export function OpenStoreProvider({
   children,
 }: OpenStoreProviderProps): ReactElement | null {
   const { appState } = usePlatform();
+  const hideToast = useHideToast();
   const [queryClient] = useState(createQueryClient);
   const [openStore] = useState(() => ({
     engine,
@@ -59,6 +60,9 @@ export function OpenStoreProvider({
       queryClient.clear();
     };
   }, [openStore, appState, queryClient]);
+
+  // A toast names this store's items, and its actions open this session's screens.
+  useEffect(() => hideToast, [hideToast]);
 
   return (
     <OpenStoreContext value={openStore}>

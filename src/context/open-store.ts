@@ -1,7 +1,7 @@
 import type { IsoDate } from '@shelfround/domain';
 import { createContext, useContext, useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
-import type { Chain, Store, User } from '../api/types';
+import type { Card, Chain, Store, User } from '../api/types';
 import type { ShelfIndex } from '../sync/shelf';
 import type { SyncEngine, SyncStatus } from '../sync/types';
 
@@ -63,4 +63,10 @@ export function useCurrentStore(): Store {
 
 export function useChain(): Chain {
   return useShelfQuery((shelf) => shelf.data.chain);
+}
+
+/** Follows a merge into another card. Undefined when the card was deleted or refused. */
+export function useCard(cardId: string | undefined): Card | undefined {
+  const { engine } = useOpenStore();
+  return useShelfQuery(({ data }) => data.cards.get(engine.resolveId(cardId ?? '')));
 }

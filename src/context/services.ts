@@ -36,3 +36,7 @@ export function usePreferences(): PreferencesState {
 export function useShowToast(): ToastState['showToast'] {
   return useStore(useServices().toasts, (state) => state.showToast);
 }
+
+export function useHideToast(): ToastState['hideToast'] {
+  return useStore(useServices().toasts, (state) => state.hideToast);
+}

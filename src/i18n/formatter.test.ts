@@ -23,3 +23,9 @@ it('writes an instant in the given time zone', () => {
 it('groups digits by language', () => {
   expect(createFormatter('ru', 'DMY').formatNumber(12345)).toBe('12\u00a0345');
 });
+
+it('formats an instant when the phone does not know the time zone', () => {
+  const { formatInstant } = createFormatter('en', 'DMY');
+
+  expect(formatInstant('2027-01-15T12:00:00Z', 'Europe/Unknown')).toMatch(/Jan/);
+});

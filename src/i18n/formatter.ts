@@ -1,4 +1,9 @@
-import { toUtcMidnight, type DateOrder, type IsoDate } from '@shelfround/domain';
+import {
+  getSupportedTimeZone,
+  toUtcMidnight,
+  type DateOrder,
+  type IsoDate,
+} from '@shelfround/domain';
 import type { Language } from './languages';
 
 export interface Formatter {
@@ -62,7 +67,7 @@ export function createFormatter(language: Language, dateOrder: DateOrder): Forma
         day: 'numeric',
         month: 'short',
         ...timeOptions,
-        timeZone,
+        timeZone: getSupportedTimeZone(timeZone),
       }),
     formatTime: (time) => formatDateTime(new Date(`2000-01-01T${time}:00Z`), timeOptions),
   };

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { AppText, Icon, Touchable, type IconName } from '../components';
 import { useShelfQuery } from '../context';
 import type { ShelfIndex } from '../sync/shelf';
-import { createThemedStyles, radius, spacing } from '../theme';
+import { createThemedStyles, MAX_FIXED_WIDTH_FONT_SCALE, radius, spacing } from '../theme';
 import type { TabParamList } from './routes';
 
 const MAX_BADGE_COUNT = 99;
@@ -54,7 +54,12 @@ function TabButton({ name, state, navigation, taskCount = 0 }: TabButtonProps): 
       style={styles.tab}
     >
       <Icon name={isSelected ? selectedIcon : icon} size={24} color={color} />
-      <AppText variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      <AppText
+        variant="label"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FIXED_WIDTH_FONT_SCALE}
+      >
         {label}
       </AppText>
       {taskCount > 0 && (

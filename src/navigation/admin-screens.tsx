@@ -1,5 +1,5 @@
 import type { Section, Store, User } from '../api/types';
-import { RoleGuard } from '../components/RoleGuard';
+import { RoleGuard } from '../components';
 import { CatalogImportScreen } from '../features/import/CatalogImportScreen';
 import { InsightsScreen } from '../features/insights/InsightsScreen';
 import type { ReportRequest } from '../features/reports/report-options';

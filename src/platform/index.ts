@@ -1,4 +1,5 @@
 import type { AppStateMonitor } from './app-state';
+import type { SystemAppearance } from './appearance';
 import type { Billing } from './billing';
 import type { Camera } from './camera';
 import type { CrashReporter } from './crash-reporter';
@@ -14,6 +15,7 @@ import type { KeyValueStorage } from './storage';
 import type { TextRecognizer } from './text-recognizer';
 
 export type * from './app-state';
+export type * from './appearance';
 export type * from './billing';
 export type * from './camera';
 export type * from './crash-reporter';
@@ -38,6 +40,7 @@ export interface PlatformServices {
   keychain: Keychain;
   network: Network;
   appState: AppStateMonitor;
+  appearance: SystemAppearance;
   camera: Camera;
   photos: Photos;
   textRecognizer: TextRecognizer;

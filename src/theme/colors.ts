@@ -27,6 +27,7 @@ const light = {
   onInverseSurface: '#F4F6F2',
   scrim: 'rgba(16, 20, 18, 0.5)',
   track: 'rgba(35, 39, 35, 0.12)',
+  switchThumb: '#FFFFFF',
 };
 
 export type Colors = typeof light;
@@ -62,6 +63,7 @@ const dark: Colors = {
   onInverseSurface: '#232723',
   scrim: 'rgba(0, 0, 0, 0.66)',
   track: 'rgba(244, 246, 242, 0.14)',
+  switchThumb: '#F4F6F2',
 };
 
 export const colorsByScheme: Record<ColorScheme, Colors> = { light, dark };

@@ -37,3 +37,6 @@ export type TextVariant = keyof typeof typography;
 
 /** The largest system font scale that the layouts support. */
 export const MAX_FONT_SCALE = 1.5;
+
+/** The limit for text in a column or control whose width cannot grow. */
+export const MAX_FIXED_WIDTH_FONT_SCALE = 1.2;

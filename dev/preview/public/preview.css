@@ -124,3 +124,8 @@ textarea[dir] {
     left: calc(100% + 16px);
   }
 }
+
+/* A phone applies a switch's `thumbColor` in both states; react-native-web, only while it is off. */
+div:has(+ input[role='switch']:checked) {
+  background-color: #fff !important;
+}

@@ -5,6 +5,7 @@ import { usePlatform } from '../../context';
 import type { PhotoCameraHandle, PhotoId } from '../../platform';
 import { createThemedStyles, radius, spacing, useColors } from '../../theme';
 import { Banner } from '../Banner';
+import { DoubleTapOverlay } from '../DoubleTapGuard';
 import { Touchable } from '../Touchable';
 import { CameraLayout } from './CameraLayout';
 import { useCameraAccess } from './use-camera-access';
@@ -79,6 +80,7 @@ export function PhotoCaptureModal({
           <Shutter isBusy={phase === 'busy'} onPress={() => void takePhoto()} />
         )}
       </CameraLayout>
+      <DoubleTapOverlay />
     </Modal>
   );
 }

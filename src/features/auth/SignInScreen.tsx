@@ -105,9 +105,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingVertical: spacing.md,
+    paddingVertical: spacing.sm,
   },
   name: { marginTop: spacing.sm },
   submit: { marginTop: spacing.xs },
-  owner: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.sm },
+  owner: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.sm, paddingTop: spacing.sm },
 });

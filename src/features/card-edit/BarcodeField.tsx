@@ -4,9 +4,13 @@ import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Modal } from 'react-native';
 import type { Card } from '../../api/types';
-import { FormTextField, IconButton } from '../../components';
-import { CameraLayout } from '../../components/camera/CameraLayout';
-import { useCameraAccess } from '../../components/camera/use-camera-access';
+import {
+  CameraLayout,
+  DoubleTapOverlay,
+  FormTextField,
+  IconButton,
+  useCameraAccess,
+} from '../../components';
 import { usePlatform, useToday } from '../../context';
 import type { CardValues } from './card-values';
 
@@ -39,6 +43,7 @@ function BarcodeScannerModal({ onBarcode, onClose }: BarcodeScannerModalProps): 
         renderCamera={(props) => <camera.BarcodeScanner {...props} onScan={handleText} />}
         onClose={onClose}
       />
+      <DoubleTapOverlay />
     </Modal>
   );
 }

@@ -5,14 +5,14 @@ import {
   Banner,
   Button,
   ConfirmDialog,
+  DeletedCardScreen,
   DiscardGuard,
   ErrorBanner,
   FormTextField,
   Screen,
   ScreenHeader,
+  ShelfLifeField,
 } from '../../components';
-import { DeletedCardScreen } from '../../components/DeletedCardScreen';
-import { ShelfLifeField } from '../../components/ShelfLifeField';
 import { useClient, useOpenStore } from '../../context';
 import type { CardEditParams } from '../../navigation/entry-screens';
 import type { MainScreenProps } from '../../navigation/routes';

@@ -7,8 +7,7 @@ import type { ReactElement } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, RowGroup, SegmentedControl, SwitchRow } from '../../components';
-import { ScaleLabelCode } from '../../components/ScaleLabelCode';
+import { AppText, RowGroup, ScaleLabelCode, SegmentedControl, SwitchRow } from '../../components';
 import { spacing } from '../../theme';
 import type { CardValues } from './card-values';
 

@@ -1,7 +1,6 @@
 import { getVariableMeasurePrefix } from '@shelfround/domain';
 import type { Card } from '../../api/types';
-import { getChangedFields } from '../../components/changed-fields';
-import { isSameShelfLife } from '../../components/ShelfLifeField';
+import { getChangedFields, isSameShelfLife } from '../../components';
 import type { OpenStore } from '../../context';
 import type { CardEditParams } from '../../navigation/entry-screens';
 import type { Operation } from '../../sync/types';

@@ -1,13 +1,14 @@
 import { getVariableMeasurePrefix, LIMITS } from '@shelfround/domain';
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
-import { createOptionalTextSchema, createTextSchema } from '../../components';
 import {
+  createOptionalTextSchema,
+  createTextSchema,
   isShelfLifeInputValid,
   parseShelfLifeInput,
   toShelfLifeInput,
   type ShelfLifeInput,
-} from '../../components/ShelfLifeField';
+} from '../../components';
 import type { PhotoId } from '../../platform';
 import type { CardFields } from '../../sync/types';
 

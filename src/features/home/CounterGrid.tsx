@@ -4,16 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Card, IconDisc, Touchable } from '../../components';
 import { useShelfQuery } from '../../context';
 import { useFormatter } from '../../i18n/use-formatter';
-import { COUNTER_FILTERS } from '../../sync/shelf';
+import { COUNTER_FILTERS, type ShelfIndex } from '../../sync/shelf';
 import { spacing } from '../../theme';
 import { useTabLinks } from '../terms/use-tab-links';
 import { COUNTERS } from './counters';
+
+const selectCounters = (shelf: ShelfIndex) => shelf.getCounters();
 
 export function CounterGrid(): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const { openTermList } = useTabLinks();
-  const counters = useShelfQuery((shelf) => shelf.getCounters());
+  const counters = useShelfQuery(selectCounters);
   return (
     <View style={styles.grid}>
       {COUNTERS.map(({ name, icon, tone }) => {

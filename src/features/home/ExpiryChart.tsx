@@ -4,16 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, BarChart, Card, type Bar } from '../../components';
 import { useShelfQuery, useToday } from '../../context';
 import { useFormatter } from '../../i18n/use-formatter';
-import type { DayCount } from '../../sync/shelf';
+import type { DayCount, ShelfIndex } from '../../sync/shelf';
 import { spacing } from '../../theme';
 import { useTabLinks } from '../terms/use-tab-links';
+
+const selectDayCounts = (shelf: ShelfIndex) => shelf.getDayCounts();
 
 export function ExpiryChart(): ReactElement {
   const { t } = useTranslation();
   const { formatLongDate, formatWeekday } = useFormatter();
   const { openTermList } = useTabLinks();
   const today = useToday();
-  const dayCounts = useShelfQuery((shelf) => shelf.getDayCounts());
+  const dayCounts = useShelfQuery(selectDayCounts);
   const totalCount = dayCounts.reduce((sum, { termCount }) => sum + termCount, 0);
 
   function createBar({ date, termCount }: DayCount): Bar {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, ListRow, RowGroup } from '../../components';
 import { useShelfQuery } from '../../context';
-import { joinDetails } from '../terms/term-text';
+import { joinDetails } from '../../i18n/format-text';
 import { getFirstSteps } from './first-steps';
 
 export function FirstSteps(): ReactElement | null {

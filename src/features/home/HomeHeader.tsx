@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, SyncIndicator, Touchable } from '../../components';
 import { useCurrentStore, useShelfQuery, useToday } from '../../context';
 import { useFormatter } from '../../i18n/use-formatter';
-import { spacing } from '../../theme';
+import { MAX_FIXED_WIDTH_FONT_SCALE, spacing } from '../../theme';
 
 export function HomeHeader(): ReactElement {
   const { t } = useTranslation();
@@ -23,7 +23,13 @@ export function HomeHeader(): ReactElement {
         {formatLongDate(today, today)}
       </AppText>
       <View style={styles.row}>
-        <AppText role="heading" variant="headline" numberOfLines={2} style={styles.name}>
+        <AppText
+          role="heading"
+          variant="headline"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FIXED_WIDTH_FONT_SCALE}
+          style={styles.name}
+        >
           {store.name}
         </AppText>
         {canSwitchStore && <Icon name="chevron-down" />}

@@ -4,17 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Button } from '../../components';
 import { useShelfQuery } from '../../context';
+import { joinDetails } from '../../i18n/format-text';
+import type { ShelfIndex } from '../../sync/shelf';
 import { createThemedStyles, radius, spacing } from '../../theme';
-import { joinDetails } from '../terms/term-text';
 import { useTabLinks } from '../terms/use-tab-links';
 import { RoundProgress } from '../today/RoundProgress';
+
+const selectRound = (shelf: ShelfIndex) => shelf.getRound();
 
 export function RoundCard({ hasTerms }: { hasTerms: boolean }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const { openToday } = useTabLinks();
-  const round = useShelfQuery((shelf) => shelf.getRound());
+  const round = useShelfQuery(selectRound);
   const { toRemoveCount, needsPriceTagCount, remainingCount, doneCount } = round;
 
   const idleKey = hasTerms ? 'noTasks' : 'noTerms';

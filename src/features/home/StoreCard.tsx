@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText, Badge, Card, Icon, ProgressBar, Touchable } from '../../components';
 import { useSyncStatus } from '../../context';
 import { useFormatter } from '../../i18n/use-formatter';
-import { createThemedStyles, spacing, tones } from '../../theme';
+import { createThemedStyles, MAX_FIXED_WIDTH_FONT_SCALE, spacing, tones } from '../../theme';
 import { COUNTERS } from './counters';
 import type { StoreSummary } from './use-store-switch';
 
@@ -51,6 +51,7 @@ export function StoreCard(props: StoreCardProps): ReactElement {
                 variant="caption"
                 color="textSecondary"
                 style={styles.label}
+                maxFontSizeMultiplier={MAX_FIXED_WIDTH_FONT_SCALE}
                 numberOfLines={1}
                 adjustsFontSizeToFit
               >
@@ -71,7 +72,7 @@ const useStyles = createThemedStyles((colors) => ({
   currentCard: { borderColor: colors.primary },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flex: 1 },
-  counters: { flexDirection: 'row', gap: spacing.xs },
+  counters: { flexDirection: 'row' },
   counter: { flex: 1 },
   label: { fontSize: 12 },
 }));

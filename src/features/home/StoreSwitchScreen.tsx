@@ -1,31 +1,31 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  AppText,
   Banner,
   ErrorBanner,
+  LongList,
   OnlineOnlyBanner,
   Screen,
   ScreenHeader,
   SearchField,
 } from '../../components';
-import { LongList } from '../../components/LongList';
+import { NoStoreMatchState } from '../stores/NoStoreMatchState';
+import { useStoreSearch } from '../stores/use-store-search';
 import { StoreCard } from './StoreCard';
 import { useStoreSwitch } from './use-store-switch';
 
-const MAX_STORES_WITHOUT_SEARCH = 6;
-
 export function StoreSwitchScreen(): ReactElement {
   const { t } = useTranslation();
-  const storeSwitch = useStoreSwitch();
-  const { summaries, storeCount, query, setQuery, selectStore } = storeSwitch;
+  const { isSearchable, matches, query, setQuery } = useStoreSearch();
+  const storeSwitch = useStoreSwitch(matches);
+  const { summaries, selectStore } = storeSwitch;
 
   const header = (
     <>
       <OnlineOnlyBanner />
       <ScreenHeader title={t('home.stores.title')} />
-      {storeCount > MAX_STORES_WITHOUT_SEARCH && (
-        <SearchField label={t('common.search')} value={query} onChangeText={setQuery} />
+      {isSearchable && (
+        <SearchField label={t('stores.search')} value={query} onChangeText={setQuery} />
       )}
       <ErrorBanner error={storeSwitch.switchError} />
       {storeSwitch.hasCountersFailed && (
@@ -48,11 +48,7 @@ export function StoreSwitchScreen(): ReactElement {
         renderItem={({ item }) => (
           <StoreCard {...item} onPress={() => selectStore(item.store.id)} />
         )}
-        emptyState={
-          <AppText color="textSecondary" align="center">
-            {t('common.noMatch')}
-          </AppText>
-        }
+        emptyState={<NoStoreMatchState />}
       />
     </Screen>
   );

@@ -1,13 +1,9 @@
-import { getSearchTokens, matchesSearchTokens, normalizeSearchText } from '@shelfround/domain';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
 import { getResponseData } from '../../api/get-response-data';
 import type { Store } from '../../api/types';
-import { useLeaveScreen } from '../../components';
-import { useServerQuery } from '../../components/use-server-query';
+import { useLeaveScreen, useServerQuery } from '../../components';
 import { useClient, useCurrentStore, useIsOnline, useShelfQuery } from '../../context';
 import type { Counters } from '../../sync/shelf';
-import { useStores } from '../stores/use-stores';
 
 export interface StoreSummary {
   store: Store;
@@ -18,25 +14,19 @@ export interface StoreSummary {
 }
 
 interface StoreSwitch {
-  /** The stores that match `query`, by name. */
   summaries: StoreSummary[];
-  storeCount: number;
-  query: string;
-  setQuery(query: string): void;
   selectStore(storeId: string): void;
   switchError: unknown;
   hasCountersFailed: boolean;
   reloadCounters(): void;
 }
 
-export function useStoreSwitch(): StoreSwitch {
+export function useStoreSwitch(stores: readonly Store[]): StoreSwitch {
   const client = useClient();
   const leaveScreen = useLeaveScreen();
   const isOnline = useIsOnline();
   const currentStoreId = useCurrentStore().id;
-  const stores = useStores();
   const currentCounters = useShelfQuery((shelf) => shelf.getCounters());
-  const [query, setQuery] = useState('');
 
   const countersQuery = useServerQuery(['storeCounters'], async () => {
     const response = await getResponseData(client.api.GET('/stores/counters'));
@@ -46,25 +36,19 @@ export function useStoreSwitch(): StoreSwitch {
     mutationFn: (storeId: string) => client.switchStore(storeId),
   });
 
-  const tokens = getSearchTokens(query);
-  const summaries = stores
-    .filter(({ name }) => matchesSearchTokens(normalizeSearchText(name), tokens))
-    .map((store) => {
-      const isCurrent = store.id === currentStoreId;
-      return {
-        store,
-        isCurrent,
-        // The open store's counters include unsent changes, and so agree with Home.
-        counters: isCurrent ? currentCounters : countersQuery.data?.get(store.id),
-        isOpening: switchMutation.isPending && switchMutation.variables === store.id,
-      };
-    });
+  const summaries = stores.map((store) => {
+    const isCurrent = store.id === currentStoreId;
+    return {
+      store,
+      isCurrent,
+      // The open store's counters include unsent changes, and so agree with Home.
+      counters: isCurrent ? currentCounters : countersQuery.data?.get(store.id),
+      isOpening: switchMutation.isPending && switchMutation.variables === store.id,
+    };
+  });
 
   return {
     summaries,
-    storeCount: stores.length,
-    query,
-    setQuery,
     selectStore(storeId) {
       if (switchMutation.isPending) return;
       if (storeId === currentStoreId) leaveScreen();

@@ -10,9 +10,9 @@ import {
   ListRow,
   RowGroup,
   Screen,
+  useFileTransfer,
+  useShareFile,
 } from '../../components';
-import { useFileTransfer } from '../../components/use-file-transfer';
-import { useShareFile } from '../../components/use-share-file';
 import { useShowToast } from '../../context';
 import { getErrorMessage } from '../../i18n/error-message';
 import type { LocalFile } from '../../platform';

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardSegment, GroupHeader, ListRow } from '../../components';
-import { LongList } from '../../components/LongList';
+import { CardSegment, GroupHeader, ListRow, LongList } from '../../components';
+import { truncateText } from '../../i18n/format-text';
 import type { ImportResult, RowProblem } from './import-result';
 
 const MAX_VALUE_LENGTH = 60;
@@ -17,13 +17,6 @@ interface ProblemRow {
   group: GroupName;
   problem: RowProblem;
   index: number;
-}
-
-function shortenValue(value: string): string {
-  const characters = Array.from(value);
-  return characters.length > MAX_VALUE_LENGTH
-    ? `${characters.slice(0, MAX_VALUE_LENGTH).join('')}…`
-    : value;
 }
 
 function getProblemRows(result: ImportResult): ProblemRow[] {
@@ -44,7 +37,7 @@ export function ProblemList({ result, header }: ProblemListProps): ReactElement 
 
   function renderRow({ group, problem, index }: ProblemRow): ReactElement {
     const rowCount = result[group].length;
-    const value = shortenValue(problem.value);
+    const value = truncateText(problem.value, MAX_VALUE_LENGTH);
     return (
       <>
         {index === 0 && <GroupHeader title={t(`catalogImport.${group}`)} count={rowCount} />}

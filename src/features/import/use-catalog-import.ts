@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApiError } from '../../api/errors';
 import type { FileTransfers } from '../../api/file-transfers';
-import { useFileTransfer, type FileTransfer } from '../../components/use-file-transfer';
+import { useFileTransfer, type FileTransfer } from '../../components';
 import { useOpenStore, useServices, useShowToast } from '../../context';
 import type { LocalFile, TransferRequest } from '../../platform';
 import type { ImportResult } from './import-result';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, EmptyState, ListRow, RowGroup } from '../../components';
-import { MeterRow } from '../../components/MeterRow';
+import { AppText, EmptyState, ListRow, MeterRow, RowGroup } from '../../components';
 import { useFormatter } from '../../i18n/use-formatter';
 import { isEmptyStatistics } from './statistics';
 import { SummaryCards, type StatisticsProps } from './SummaryCards';

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, CardThumbnail, ListRow, RowGroup } from '../../components';
 import { useShelfQuery } from '../../context';
+import { joinDetails } from '../../i18n/format-text';
 import type { Statistics } from './statistics';
 
 const COLLAPSED_ITEM_COUNT = 4;
@@ -20,12 +21,10 @@ export function TopItems({ topItems }: Pick<Statistics, 'topItems'>): ReactEleme
           key={item.itemId}
           leading={<CardThumbnail card={item} />}
           title={item.title}
-          subtitle={[
+          subtitle={joinDetails([
             sections.get(item.sectionId)?.name,
             t('insights.times', { count: item.termCount }),
-          ]
-            .filter(Boolean)
-            .join(' · ')}
+          ])}
           trailing={
             <AppText variant="bodyStrong">{t('common.pieces', { count: item.quantity })}</AppText>
           }

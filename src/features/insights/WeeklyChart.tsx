@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { AppText, Card } from '../../components';
 import { useFormatter } from '../../i18n/use-formatter';
-import { createThemedStyles, spacing } from '../../theme';
+import { createThemedStyles, MAX_FIXED_WIDTH_FONT_SCALE, spacing } from '../../theme';
 import type { Statistics } from './statistics';
 
 const MAX_BAR_HEIGHT = 84;
@@ -65,6 +65,7 @@ export function WeeklyChart({ weeks }: Pick<Statistics, 'weeks'>): ReactElement 
                 color="textSecondary"
                 align="center"
                 numberOfLines={1}
+                maxFontSizeMultiplier={MAX_FIXED_WIDTH_FONT_SCALE}
                 style={styles.date}
               >
                 {date}

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { getResponseData } from '../../api/get-response-data';
-import { useServerQuery } from '../../components/use-server-query';
+import { useServerQuery } from '../../components';
 import { useClient, useCurrentStore } from '../../context';
 import type { Period } from '../reports/report-options';
 import { useStoreToday } from '../stores/use-store-today';

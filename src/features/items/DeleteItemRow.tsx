@@ -1,9 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Card } from '../../api/types';
-import { ConfirmDialog, ListRow, RowGroup, useLeaveScreen } from '../../components';
-import { useClient, useOpenStore, useShowToast } from '../../context';
-import { getErrorMessage } from '../../i18n/error-message';
+import { BlockedDeleteRow, DeleteRow, RowGroup } from '../../components';
+import { useClient, useOpenStore } from '../../context';
 
 interface DeleteItemRowProps {
   card: Card;
@@ -20,20 +19,6 @@ export function DeleteItemRow({
   const { t } = useTranslation();
   const client = useClient();
   const { engine } = useOpenStore();
-  const showToast = useShowToast();
-  const leaveScreen = useLeaveScreen();
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  async function deleteCard(): Promise<void> {
-    setIsConfirming(false);
-    try {
-      await engine.enqueue({ type: 'deleteCard', clientOpId: client.createId(), id: card.id });
-      showToast({ message: t('items.delete.deleted') });
-      leaveScreen();
-    } catch (error) {
-      showToast({ message: getErrorMessage(t, error) });
-    }
-  }
 
   if (openTermCount > 0 || hasClosedTerms) {
     const reason =
@@ -42,36 +27,21 @@ export function DeleteItemRow({
         : t('items.delete.hasClosedTerms');
     return (
       <RowGroup>
-        <ListRow
-          icon="lock-closed-outline"
-          tone="neutral"
-          title={t('items.delete.blocked')}
-          subtitle={reason}
-        />
+        <BlockedDeleteRow title={t('items.delete.blocked')} reason={reason} />
       </RowGroup>
     );
   }
   return (
-    <>
-      <RowGroup>
-        <ListRow
-          icon="trash-outline"
-          tone="danger"
-          title={t('items.delete.action')}
-          trailing={null}
-          onPress={() => setIsConfirming(true)}
-        />
-      </RowGroup>
-      {isConfirming && (
-        <ConfirmDialog
-          destructive
-          title={t('items.delete.question')}
-          message={t('items.delete.message', { title: card.title })}
-          confirmLabel={t('common.delete')}
-          onConfirm={() => void deleteCard()}
-          onCancel={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <RowGroup>
+      <DeleteRow
+        label={t('items.delete.action')}
+        question={t('items.delete.question')}
+        consequence={t('items.delete.message', { title: card.title })}
+        doneMessage={t('items.delete.deleted')}
+        onDelete={() =>
+          engine.enqueue({ type: 'deleteCard', clientOpId: client.createId(), id: card.id })
+        }
+      />
+    </RowGroup>
   );
 }

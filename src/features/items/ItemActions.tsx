@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorBanner } from '../../components';
-import { ButtonRow } from '../../components/ButtonRow';
+import { Button, ButtonRow, ErrorBanner } from '../../components';
 import type { Recount } from './use-recount';
 
 interface ItemActionsProps {

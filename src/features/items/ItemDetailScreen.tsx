@@ -3,9 +3,15 @@ import { canManageStore } from '@shelfround/domain';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Card } from '../../api/types';
-import { ConnectionBanner, DiscardGuard, IconButton, Screen, ScreenHeader } from '../../components';
-import { DeletedCardScreen } from '../../components/DeletedCardScreen';
-import { useCurrentUser, useOpenStore, useShelfQuery } from '../../context';
+import {
+  ConnectionBanner,
+  DeletedCardScreen,
+  DiscardGuard,
+  IconButton,
+  Screen,
+  ScreenHeader,
+} from '../../components';
+import { useCard, useCurrentUser, useShelfQuery } from '../../context';
 import type { MainScreenProps } from '../../navigation/routes';
 import { useClosedTerms } from '../terms/use-closed-terms';
 import { DeleteItemRow } from './DeleteItemRow';
@@ -67,7 +73,6 @@ function ItemDetail({ card }: { card: Card }): ReactElement {
 
 export function ItemDetailScreen({ route }: MainScreenProps<'ItemDetail'>): ReactElement {
   const { t } = useTranslation();
-  const { engine } = useOpenStore();
-  const card = useShelfQuery(({ data }) => data.cards.get(engine.resolveId(route.params.cardId)));
+  const card = useCard(route.params.cardId);
   return card ? <ItemDetail card={card} /> : <DeletedCardScreen title={t('items.detail.title')} />;
 }

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Card } from '../../api/types';
-import { Badge, CardThumbnail, ListRow } from '../../components';
-import { useCardDetails } from '../../components/CardRow';
+import { Badge, CardThumbnail, ListRow, useCardDetails } from '../../components';
 import { useShelfQuery } from '../../context';
+import { joinDetails } from '../../i18n/format-text';
 import { countPieces } from '../../sync/shelf';
-import { joinDetails } from '../terms/term-text';
 
 export function ItemRow({ card, onPress }: { card: Card; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -15,6 +14,7 @@ export function ItemRow({ card, onPress }: { card: Card; onPress: () => void }):
     <ListRow
       title={card.title}
       subtitle={joinDetails([details, !card.barcode && !card.plu && t('items.noBarcode')])}
+      maxSubtitleLines={1}
       leading={<CardThumbnail card={card} />}
       trailing={
         pieceCount > 0 && <Badge tone="primary" label={t('common.pieces', { count: pieceCount })} />

@@ -7,14 +7,15 @@ import {
   EmptyState,
   GroupHeader,
   IconButton,
+  LongList,
   Screen,
   ScreenHeader,
   SearchField,
 } from '../../components';
-import { LongList } from '../../components/LongList';
 import { useCurrentUser, useShelfQuery } from '../../context';
 import type { MainScreenProps } from '../../navigation/routes';
 import type { ShelfIndex } from '../../sync/shelf';
+import { getSearchPrefill } from '../card-edit/search-prefill';
 import { ItemRow } from './ItemRow';
 
 export function ItemsScreen({ navigation }: MainScreenProps<'Items'>): ReactElement {
@@ -25,7 +26,8 @@ export function ItemsScreen({ navigation }: MainScreenProps<'Items'>): ReactElem
     useCallback((shelf: ShelfIndex) => shelf.searchCards(query), [query]),
   );
   const isSearching = query.trim() !== '';
-  const openNewCard = (): void => navigation.navigate('CardEdit');
+  const openNewCard = (): void =>
+    navigation.navigate('CardEdit', cards.length === 0 ? getSearchPrefill(query) : undefined);
 
   const header = (
     <>

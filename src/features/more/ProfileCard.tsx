@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, ListRow, RowGroup, Thumbnail } from '../../components';
 import { useChain, useCurrentStore, useCurrentUser, useShelfQuery } from '../../context';
+import { joinDetails } from '../../i18n/format-text';
 import { getPlanState, PLAN_STATE_TONES } from '../subscription/plan-state';
 
 export function ProfileCard(): ReactElement {
@@ -17,7 +18,8 @@ export function ProfileCard(): ReactElement {
       <ListRow
         leading={<Thumbnail name={displayName} shape="circle" />}
         title={displayName}
-        subtitle={`${chain.name} · ${scope}`}
+        subtitle={joinDetails([chain.name, scope])}
+        maxSubtitleLines={2}
         trailing={
           isAdmin ? (
             <Badge

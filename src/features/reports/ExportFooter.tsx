@@ -1,9 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { Banner, Button, ErrorBanner, ListRow, RowGroup } from '../../components';
-import type { FileTransfer } from '../../components/use-file-transfer';
-import { useShareFile } from '../../components/use-share-file';
+import {
+  Banner,
+  Button,
+  ErrorBanner,
+  ListRow,
+  RowGroup,
+  useShareFile,
+  type FileTransfer,
+} from '../../components';
 import type { LocalFile } from '../../platform';
 import { useColors } from '../../theme';
 import type { ReportRequest } from './report-options';

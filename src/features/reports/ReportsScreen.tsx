@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OnlineOnlyBanner, RowGroup, Screen, ScreenHeader } from '../../components';
-import { RadioRow } from '../../components/RadioRow';
+import { OnlineOnlyBanner, RadioRow, RowGroup, Screen, ScreenHeader } from '../../components';
 import { useShelfQuery } from '../../context';
 import type { MainScreenProps } from '../../navigation/routes';
 import { StoreField } from '../stores/StoreField';

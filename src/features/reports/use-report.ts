@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFileTransfer, type FileTransfer } from '../../components/use-file-transfer';
-import { useShareFile } from '../../components/use-share-file';
+import { useFileTransfer, useShareFile, type FileTransfer } from '../../components';
 import { useCurrentStore, useOpenStore } from '../../context';
 import type { LocalFile } from '../../platform';
 import { useStoreToday } from '../stores/use-store-today';

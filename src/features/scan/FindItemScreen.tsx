@@ -3,27 +3,24 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   Button,
+  CardRow,
   CardSegment,
   EmptyState,
+  LongList,
   Screen,
   ScreenHeader,
   SearchField,
 } from '../../components';
-import { CardRow } from '../../components/CardRow';
-import { LongList } from '../../components/LongList';
 import { useShelfQuery } from '../../context';
 import type { MainScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
+import { getSearchPrefill } from '../card-edit/search-prefill';
 
 export function FindItemScreen({ navigation }: MainScreenProps<'FindItem'>): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const cards = useShelfQuery(useCallback((shelf) => shelf.searchCards(query), [query]));
   const text = query.trim();
-
-  function createItem(): void {
-    navigation.replace('CardEdit', /^\d+$/.test(text) ? { plu: text } : { title: text });
-  }
 
   return (
     <Screen
@@ -45,7 +42,7 @@ export function FindItemScreen({ navigation }: MainScreenProps<'FindItem'>): Rea
           variant={cards.length === 0 ? 'primary' : 'outline'}
           icon="add"
           label={t('scan.find.newItem')}
-          onPress={createItem}
+          onPress={() => navigation.replace('CardEdit', getSearchPrefill(query))}
         />
       }
     >
@@ -55,6 +52,7 @@ export function FindItemScreen({ navigation }: MainScreenProps<'FindItem'>): Rea
         emptyState={
           <EmptyState
             icon={text ? 'search-outline' : 'cube-outline'}
+            tone={text ? 'neutral' : 'primary'}
             title={t(text ? 'scan.find.noMatchTitle' : 'scan.find.emptyTitle')}
             message={t(text ? 'scan.find.noMatchMessage' : 'scan.find.emptyMessage')}
           />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { Card, CardThumbnail, IconDisc, ListRow } from '../../components';
-import { useOpenStore, useShelfQuery } from '../../context';
+import { useCard } from '../../context';
 import type { SavedEntry } from '../../navigation/entry-screens';
 import { durationMs } from '../../theme';
 
@@ -12,8 +12,7 @@ import { durationMs } from '../../theme';
 export function SavedCard({ entry }: { entry: SavedEntry }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { engine } = useOpenStore();
-  const card = useShelfQuery((shelf) => shelf.data.cards.get(engine.resolveId(entry.cardId)));
+  const card = useCard(entry.cardId);
   const message = t('scan.saved', { details: entry.details });
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [entry, message]);

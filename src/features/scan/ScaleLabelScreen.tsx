@@ -11,14 +11,14 @@ import {
   AppText,
   Button,
   Card,
+  CardRow,
   ErrorBanner,
   RowGroup,
+  ScaleLabelCode,
   Screen,
   ScreenHeader,
+  useSaveOperations,
 } from '../../components';
-import { CardRow } from '../../components/CardRow';
-import { ScaleLabelCode } from '../../components/ScaleLabelCode';
-import { useSaveOperations } from '../../components/use-save-operations';
 import { useClient, useShelfQuery } from '../../context';
 import type { MainScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';

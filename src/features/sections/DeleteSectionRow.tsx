@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Section } from '../../api/types';
-import { ListRow } from '../../components';
-import { ServerDeleteRow } from '../../components/ServerDeleteRow';
+import { BlockedDeleteRow, ServerDeleteRow } from '../../components';
 import { useCardCounts } from './use-sections';
 
 /** Deletes `section`, or says why it cannot be deleted. */
@@ -15,14 +14,7 @@ export function DeleteSectionRow({ section }: { section: Section }): ReactElemen
     const reason = isFallback
       ? t('sections.delete.fallback')
       : t('sections.delete.inUse', { count: cardCount });
-    return (
-      <ListRow
-        icon="lock-closed-outline"
-        tone="neutral"
-        title={t('sections.delete.blocked')}
-        subtitle={reason}
-      />
-    );
+    return <BlockedDeleteRow title={t('sections.delete.blocked')} reason={reason} />;
   }
   return (
     <ServerDeleteRow

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormTextField, RowGroup } from '../../components';
-import { ServerFormScreen } from '../../components/ServerFormScreen';
+import { FormTextField, RowGroup, ServerFormScreen } from '../../components';
 import type { MainScreenProps } from '../../navigation/routes';
 import { DeleteSectionRow } from './DeleteSectionRow';
 import { DiscountFields } from './DiscountFields';

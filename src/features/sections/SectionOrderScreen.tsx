@@ -2,8 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Section } from '../../api/types';
-import { AppText, IconButton, OptionSheet, RowGroup, Touchable } from '../../components';
-import { ServerFormScreen } from '../../components/ServerFormScreen';
+import {
+  AppText,
+  IconButton,
+  OptionSheet,
+  RowGroup,
+  ServerFormScreen,
+  Touchable,
+} from '../../components';
 import { spacing } from '../../theme';
 import { PositionDisc } from './PositionDisc';
 import { useSectionOrder } from './use-section-order';
@@ -34,6 +40,7 @@ export function SectionOrderScreen(): ReactElement {
                 </AppText>
               </Touchable>
               <IconButton
+                repeatable
                 variant="plain"
                 icon="arrow-up"
                 label={t('sections.order.moveUp', { name })}
@@ -41,6 +48,7 @@ export function SectionOrderScreen(): ReactElement {
                 onPress={() => moveSection(id, index - 1)}
               />
               <IconButton
+                repeatable
                 variant="plain"
                 icon="arrow-down"
                 label={t('sections.order.moveDown', { name })}

@@ -61,7 +61,11 @@ export function SectionsScreen({ navigation }: MainScreenProps<'Sections'>): Rea
               subtitle={`${itemCount} · ${rule}`}
               trailing={
                 discountDays > 0 ? (
-                  <Badge tone="warning" icon="pricetag-outline" label={`−${discountPercent}%`} />
+                  <Badge
+                    tone="warning"
+                    icon="pricetag-outline"
+                    label={t('terms.percentOff', { percent: discountPercent })}
+                  />
                 ) : undefined
               }
               onPress={() => navigation.navigate('SectionEdit', { section })}

@@ -6,10 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { hasProblemCode } from '../../api/has-problem-code';
 import type { Section } from '../../api/types';
-import { createTextSchema, useLeaveScreen } from '../../components';
-import { getChangedFields } from '../../components/changed-fields';
-import type { FormSubmission } from '../../components/ServerFormScreen';
-import { useServerWrite } from '../../components/use-server-write';
+import {
+  createTextSchema,
+  getChangedFields,
+  useLeaveScreen,
+  useServerWrite,
+  type FormSubmission,
+} from '../../components';
 import { useClient, useShowToast } from '../../context';
 
 const PROPOSED_RULE = { discountDays: 3, discountPercent: 30 };

@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import type { Section } from '../../api/types';
-import { useLeaveScreen } from '../../components';
-import type { FormSubmission } from '../../components/ServerFormScreen';
-import { useServerWrite } from '../../components/use-server-write';
+import { useLeaveScreen, useServerWrite, type FormSubmission } from '../../components';
 import { usePlatform } from '../../context';
 import { useSections } from './use-sections';
 

@@ -1,8 +1,7 @@
 import { LIMITS } from '@shelfround/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, FormTextField } from '../../components';
-import { ServerFormScreen } from '../../components/ServerFormScreen';
+import { Banner, FormTextField, ServerFormScreen } from '../../components';
 import { useChangePasswordForm } from './use-change-password-form';
 
 export function ChangePasswordScreen(): ReactElement {

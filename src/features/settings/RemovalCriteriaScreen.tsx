@@ -1,9 +1,14 @@
 import { addDays } from '@shelfround/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, ListRow, RowGroup, useLeaveScreen } from '../../components';
-import { ServerFormScreen } from '../../components/ServerFormScreen';
-import { useServerWrite } from '../../components/use-server-write';
+import {
+  AppText,
+  ListRow,
+  RowGroup,
+  ServerFormScreen,
+  useLeaveScreen,
+  useServerWrite,
+} from '../../components';
 import { useCurrentStore, useShelfQuery, useToday } from '../../context';
 import { useFormatter } from '../../i18n/use-formatter';
 import { RemovalLeadField } from '../stores/RemovalLeadField';

@@ -32,6 +32,7 @@ export function SettingsScreen({ navigation }: MainScreenProps<'Settings'>): Rea
           icon="key-outline"
           title={t('settings.password.title')}
           subtitle={user.email}
+          maxSubtitleLines={1}
           onPress={() => navigation.navigate('ChangePassword')}
         />
       </RowGroup>

@@ -37,6 +37,15 @@ describe('removal criteria', () => {
 });
 
 describe('appearance', () => {
+  it('applies the theme to system dialogs', async () => {
+    const { platform, renderEntry } = createAdminFixture({ role: 'worker' });
+    await renderEntry('Settings');
+
+    await pressControl('Dark', 'radio');
+
+    expect(platform.appearance.appliedThemes.at(-1)).toBe('dark');
+  });
+
   it('keeps the theme after a restart', async () => {
     const { renderEntry, renderApp } = createAdminFixture({ role: 'worker' });
     await renderEntry('Settings');

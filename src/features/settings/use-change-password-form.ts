@@ -4,8 +4,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { hasProblemCode } from '../../api/has-problem-code';
-import { createNewPasswordSchema, useLeaveScreen } from '../../components';
-import type { FormSubmission } from '../../components/ServerFormScreen';
+import { createNewPasswordSchema, useLeaveScreen, type FormSubmission } from '../../components';
 import { useClient, useShowToast } from '../../context';
 
 interface PasswordValues {

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Field, RowGroup } from '../../components';
-import { RadioRow } from '../../components/RadioRow';
+import { Field, RadioRow, RowGroup } from '../../components';
 import { StoreField } from '../stores/StoreField';
 import type { StaffValues } from './use-staff-form';
 

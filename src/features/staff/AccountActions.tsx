@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { User } from '../../api/types';
-import { Banner, ListRow, RowGroup } from '../../components';
-import { ServerDeleteRow } from '../../components/ServerDeleteRow';
+import { Banner, ListRow, RowGroup, ServerDeleteRow } from '../../components';
 import { useCurrentUser } from '../../context';
 import { ResetPasswordSheet } from './ResetPasswordSheet';
 import { useCacheUser } from './use-staff';

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { User } from '../../api/types';
-import { AppText, Button, ErrorBanner, Sheet } from '../../components';
-import { useServerWrite } from '../../components/use-server-write';
+import { AppText, Button, ErrorBanner, Sheet, useServerWrite } from '../../components';
 import { CredentialsActions, CredentialsCard } from './CredentialsCard';
 import { generatePassword } from './generate-password';
 

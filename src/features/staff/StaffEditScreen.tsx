@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EMAIL_INPUT_PROPS, FormTextField, IconButton } from '../../components';
-import { ServerFormScreen } from '../../components/ServerFormScreen';
+import { EMAIL_INPUT_PROPS, FormTextField, IconButton, ServerFormScreen } from '../../components';
 import type { MainScreenProps } from '../../navigation/routes';
 import { PlanLimitPrompt } from '../subscription/UpgradeDialog';
 import { AccessFields } from './AccessFields';

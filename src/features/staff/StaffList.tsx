@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { User } from '../../api/types';
-import { CardSegment, EmptyState, GroupHeader } from '../../components';
-import { LongList } from '../../components/LongList';
+import { CardSegment, EmptyState, GroupHeader, LongList } from '../../components';
 import { useStores } from '../stores/use-stores';
 import { getStaffRows, groupStaff, type StaffListRow } from './staff-list';
 import { StaffRow } from './StaffRow';
@@ -39,6 +38,7 @@ export function StaffList({ users, query }: StaffListProps): ReactElement {
       emptyState={
         <EmptyState
           icon="search-outline"
+          tone="neutral"
           title={t('staff.noMatch')}
           message={t('staff.noMatchHint')}
         />

@@ -10,11 +10,11 @@ import {
   createEmailSchema,
   createNewPasswordSchema,
   createTextSchema,
+  getChangedFields,
   useLeaveScreen,
+  useServerWrite,
+  type FormSubmission,
 } from '../../components';
-import { getChangedFields } from '../../components/changed-fields';
-import type { FormSubmission } from '../../components/ServerFormScreen';
-import { useServerWrite } from '../../components/use-server-write';
 import { useClient, useCurrentStore, useShowToast } from '../../context';
 import type { Credentials } from './CredentialsCard';
 import { generatePassword } from './generate-password';

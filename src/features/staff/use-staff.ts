@@ -2,7 +2,7 @@ import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { getResponseData } from '../../api/get-response-data';
 import type { User } from '../../api/types';
-import { useServerQuery } from '../../components/use-server-query';
+import { useServerQuery } from '../../components';
 import { useClient, useOpenStore } from '../../context';
 
 const STAFF_QUERY_KEY = ['staff'];

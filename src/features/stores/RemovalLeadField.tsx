@@ -2,8 +2,7 @@ import { LIMITS } from '@shelfround/domain';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Field, RowGroup } from '../../components';
-import { StepperRow } from '../../components/StepperRow';
+import { Field, RowGroup, StepperRow } from '../../components';
 
 export function describeRemovalLead(t: TFunction, removalLeadDays: number): string {
   return removalLeadDays === 0

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormTextField, TimeZoneField } from '../../components';
-import { ServerFormScreen } from '../../components/ServerFormScreen';
+import { FormTextField, ServerFormScreen, TimeZoneField } from '../../components';
 import type { MainScreenProps } from '../../navigation/routes';
 import { PlanLimitPrompt } from '../subscription/UpgradeDialog';
 import { RemovalLeadField } from './RemovalLeadField';

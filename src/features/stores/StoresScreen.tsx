@@ -1,45 +1,41 @@
-import { getSearchTokens, matchesSearchTokens, normalizeSearchText } from '@shelfround/domain';
 import type { TFunction } from 'i18next';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Store, User } from '../../api/types';
 import {
   CardSegment,
-  EmptyState,
+  getTimeZoneCity,
   GroupHeader,
   ListRow,
+  LongList,
   OnlineOnlyBanner,
   Screen,
   ScreenHeader,
   SearchField,
 } from '../../components';
-import { LongList } from '../../components/LongList';
 import { useChain } from '../../context';
+import { joinDetails } from '../../i18n/format-text';
 import type { MainScreenProps } from '../../navigation/routes';
 import { useStaff } from '../staff/use-staff';
 import { LimitedAddButton } from '../subscription/LimitedAddButton';
+import { NoStoreMatchState } from './NoStoreMatchState';
 import { describeRemovalLead } from './RemovalLeadField';
-import { useStores } from './use-stores';
-
-const MAX_STORES_WITHOUT_SEARCH = 8;
+import { useStoreSearch } from './use-store-search';
 
 function describeStore(t: TFunction, store: Store, users: User[] | undefined): string {
   const count = users?.filter(({ storeId }) => storeId === store.id).length;
-  const userCount = count === undefined ? '' : `${t('more.userCount', { count })} · `;
-  const timeZone = store.timezone.replace(/_/g, ' ');
-  return `${userCount}${timeZone}\n${describeRemovalLead(t, store.removalLeadDays)}`;
+  const details = joinDetails([
+    count !== undefined && t('more.userCount', { count }),
+    getTimeZoneCity(store.timezone),
+  ]);
+  return `${details}\n${describeRemovalLead(t, store.removalLeadDays)}`;
 }
 
 export function StoresScreen({ navigation }: MainScreenProps<'Stores'>): ReactElement {
   const { t } = useTranslation();
   const chain = useChain();
-  const stores = useStores();
+  const { storeCount, isSearchable, matches, query, setQuery } = useStoreSearch();
   const users = useStaff().data;
-  const [query, setQuery] = useState('');
-  const tokens = getSearchTokens(query);
-  const matches = stores.filter(({ name }) =>
-    matchesSearchTokens(normalizeSearchText(name), tokens),
-  );
 
   return (
     <Screen
@@ -48,7 +44,7 @@ export function StoresScreen({ navigation }: MainScreenProps<'Stores'>): ReactEl
         <>
           <OnlineOnlyBanner />
           <ScreenHeader title={t('stores.title')} />
-          {stores.length > MAX_STORES_WITHOUT_SEARCH && (
+          {isSearchable && (
             <SearchField label={t('stores.search')} value={query} onChangeText={setQuery} />
           )}
         </>
@@ -57,7 +53,7 @@ export function StoresScreen({ navigation }: MainScreenProps<'Stores'>): ReactEl
         <LimitedAddButton
           label={t('stores.add')}
           limit="storeCount"
-          usedCount={stores.length}
+          usedCount={storeCount}
           onPress={() => navigation.navigate('StoreEdit')}
         />
       }
@@ -66,13 +62,7 @@ export function StoresScreen({ navigation }: MainScreenProps<'Stores'>): ReactEl
         items={matches}
         scrollKey={query}
         keyExtractor={(store) => store.id}
-        emptyState={
-          <EmptyState
-            icon="search-outline"
-            title={t('stores.noMatch')}
-            message={t('stores.noMatchHint')}
-          />
-        }
+        emptyState={<NoStoreMatchState />}
         renderItem={({ item: store, index }) => (
           <>
             {index === 0 && <GroupHeader title={chain.name} count={matches.length} />}

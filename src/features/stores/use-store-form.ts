@@ -5,10 +5,13 @@ import { useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { Store } from '../../api/types';
-import { createTextSchema, useLeaveScreen } from '../../components';
-import { getChangedFields } from '../../components/changed-fields';
-import type { FormSubmission } from '../../components/ServerFormScreen';
-import { useServerWrite } from '../../components/use-server-write';
+import {
+  createTextSchema,
+  getChangedFields,
+  useLeaveScreen,
+  useServerWrite,
+  type FormSubmission,
+} from '../../components';
 import { useClient, useCurrentStore, useShowToast } from '../../context';
 
 type StoreValues = Pick<Store, 'name' | 'timezone' | 'removalLeadDays'>;

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, ListRow, RowGroup, SkeletonList } from '../../components';
-import { RadioRow } from '../../components/RadioRow';
+import { AppText, ListRow, RadioRow, RowGroup, SkeletonList } from '../../components';
 import type { Subscription } from './use-subscription';
 
 export function PlanOptions({ plansQuery, selectedPlan, selectPlan }: Subscription): ReactElement {

@@ -1,8 +1,7 @@
 import { LIMITS } from '@shelfround/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, ListRow, RowGroup } from '../../components';
-import { MeterRow } from '../../components/MeterRow';
+import { AppText, ListRow, MeterRow, RowGroup } from '../../components';
 import { useChain, useShelfQuery } from '../../context';
 import { useFormatter } from '../../i18n/use-formatter';
 import { useStaff } from '../staff/use-staff';

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useServerQuery } from '../../components/use-server-query';
+import { useServerQuery } from '../../components';
 import { useChain, usePlatform } from '../../context';
 import type { BillingPlan } from '../../platform';
 import { canPurchase, getPlanState, type PlanState } from './plan-state';

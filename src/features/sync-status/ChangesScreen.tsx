@@ -11,7 +11,7 @@ import {
   Screen,
   ScreenHeader,
 } from '../../components';
-import { useCurrentStore, useOpenStore, useSyncStatus } from '../../context';
+import { useCurrentStore, useOpenStore, useShowToast, useSyncStatus } from '../../context';
 import { useFormatter } from '../../i18n/use-formatter';
 import { NoticeCard } from './NoticeCard';
 import { OperationRow } from './OperationRow';
@@ -21,11 +21,17 @@ export function ChangesScreen(): ReactElement {
   const { t } = useTranslation();
   const { formatInstant } = useFormatter();
   const { engine } = useOpenStore();
+  const showToast = useShowToast();
   const { timezone } = useCurrentStore();
   const { notices, queuedOperations, isOnline, isSyncing, lastSyncedAt } = useSyncStatus(
     (status) => status,
   );
   const queuedCount = queuedOperations.length;
+
+  async function sendChanges(): Promise<void> {
+    await engine.syncNow();
+    if (!engine.status.getState().isOnline) showToast({ message: t('errors.network') });
+  }
 
   const listHeader = (
     <>
@@ -44,8 +50,8 @@ export function ChangesScreen(): ReactElement {
       scrollable={false}
       header={
         <>
-          <ScreenHeader title={t('syncStatus.title')} />
           {!isOnline && <Banner icon="cloud-offline-outline" message={t('syncStatus.offline')} />}
+          <ScreenHeader title={t('syncStatus.title')} />
         </>
       }
       footer={
@@ -59,7 +65,7 @@ export function ChangesScreen(): ReactElement {
             <Button
               label={t('syncStatus.sendNow')}
               loading={isSyncing}
-              onPress={() => void engine.syncNow()}
+              onPress={() => void sendChanges()}
             />
           )}
         </>

@@ -9,6 +9,15 @@ import type { Notice } from '../../sync/types';
 import { spacing } from '../../theme';
 import { OperationRow } from './OperationRow';
 
+/** Refusals that the same operation would get again. */
+const PERMANENT_REASONS: readonly Notice['reason'][] = [
+  'term_closed',
+  'card_in_use',
+  'photo_missing',
+  'photo_invalid',
+  'photo_too_large',
+];
+
 /** Returns a function that opens the form prefilled from `notice`, or null when it has none. */
 function useOpenEditor({ operation, itemId, storeId }: Notice): (() => void) | null {
   const navigation = useNavigation();
@@ -45,19 +54,21 @@ export function NoticeCard({ notice }: { notice: Notice }): ReactElement {
   return (
     <Card style={styles.card}>
       <OperationRow entry={notice} tone="danger" />
-      <AppText color="danger" style={styles.reason}>
+      <AppText variant="captionStrong" color="danger" style={styles.reason}>
         {getReasonMessage(t, notice.reason)}
       </AppText>
       <View style={styles.actions}>
         {openEditor && (
           <Button compact variant="outline" label={t('common.edit')} onPress={openEditor} />
         )}
-        <Button
-          compact
-          variant="outline"
-          label={t('syncStatus.resend')}
-          onPress={() => void engine.resendNotice(clientOpId).catch(showError)}
-        />
+        {!PERMANENT_REASONS.includes(notice.reason) && (
+          <Button
+            compact
+            variant="outline"
+            label={t('syncStatus.resend')}
+            onPress={() => void engine.resendNotice(clientOpId).catch(showError)}
+          />
+        )}
         <Button
           compact
           variant="muted"

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconDisc, ListRow, type IconName } from '../../components';
+import { joinDetails } from '../../i18n/format-text';
 import { useFormatter } from '../../i18n/use-formatter';
 import type { Operation, QueuedOperation } from '../../sync/types';
 import type { Tone } from '../../theme';
@@ -34,13 +35,13 @@ export function OperationRow({ entry, tone = 'neutral' }: OperationRowProps): Re
   const details = [
     t(`syncStatus.operations.${operation.type}`),
     expiryDate && formatShortDate(expiryDate, occurredAt.slice(0, 10)),
-    quantity && t('common.pieces', { count: quantity }),
+    quantity !== undefined && t('common.pieces', { count: quantity }),
   ];
   return (
     <ListRow
       leading={<IconDisc icon={ICONS[operation.type]} tone={tone} />}
       title={title}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
     />
   );
 }

@@ -20,10 +20,10 @@ async function renderWithUnsentTerm() {
   return fixture;
 }
 
-async function renderWithRefusedTerm() {
+async function renderWithRefusedTerm(code = 'quantity_limit_exceeded') {
   const fixture = await renderWithCard();
   fixture.server.setRoute('POST /terms', () => {
-    throw new ProblemError(422, 'quantity_limit_exceeded');
+    throw new ProblemError(422, code);
   });
   await fixture.saveTerm();
   await pressControl(/^1 change wasn’t saved/);
@@ -44,6 +44,16 @@ it('lists an unsent change with its date and quantity', async () => {
   expect(await screen.findByText('New term · 20 Jan · 5 pcs')).toBeOnTheScreen();
 });
 
+it('says that the server is unreachable when Send now fails', async () => {
+  const { server } = await renderWithUnsentTerm();
+  server.setReachable(false);
+  await pressControl('Sync status: Offline');
+
+  await pressControl('Send now');
+
+  expect(await screen.findByText(/^Can’t reach the server/)).toBeOnTheScreen();
+});
+
 describe('a refused change', () => {
   it('shows the reason', async () => {
     await renderWithRefusedTerm();
@@ -58,6 +68,13 @@ describe('a refused change', () => {
     await pressControl('Send again');
 
     await waitFor(() => expect(server.database.terms.size).toBe(1));
+  });
+
+  it('offers no resend when the refusal is permanent', async () => {
+    await renderWithRefusedTerm('term_closed');
+
+    await screen.findByRole('button', { name: 'Dismiss' });
+    expect(screen.queryByRole('button', { name: 'Send again' })).toBeNull();
   });
 
   it('can be dismissed', async () => {

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Controller, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Tag } from '../../api/types';
-import { Button, ConfirmDialog, ErrorBanner, FormTextField, Sheet } from '../../components';
+import { AppText, Button, ErrorBanner, FormTextField, Sheet } from '../../components';
 import { useShelfQuery } from '../../context';
 import { TagColorPicker } from './TagColorPicker';
 import { useTagForm } from './use-tag-form';
@@ -19,6 +19,39 @@ export function TagSheet({ tag, onClose }: TagSheetProps): ReactElement {
   const { dirtyFields } = useFormState({ control });
   const [question, setQuestion] = useState<'delete' | 'discard' | null>(null);
   const termCount = useShelfQuery((shelf) => (tag ? shelf.countOpenTerms({ tagId: tag.id }) : 0));
+
+  // A question replaces the form. On iOS, a dialog above the sheet could not close together with it.
+  if (question) {
+    const isDeleting = question === 'delete';
+    const usage =
+      termCount > 0 ? t('tags.delete.inUse', { count: termCount }) : t('tags.delete.unused');
+    const showForm = (): void => setQuestion(null);
+    return (
+      <Sheet
+        title={
+          isDeleting ? t('tags.delete.question', { name: tag?.name }) : t('common.discard.title')
+        }
+        onClose={showForm}
+        footer={
+          <>
+            <ErrorBanner error={error} />
+            <Button
+              variant="danger"
+              label={t(isDeleting ? 'common.delete' : 'common.discard.confirm')}
+              onPress={isDeleting ? () => void deleteTag() : onClose}
+            />
+            <Button
+              variant="muted"
+              label={t(isDeleting ? 'common.cancel' : 'common.discard.cancel')}
+              onPress={showForm}
+            />
+          </>
+        }
+      >
+        <AppText color="textSecondary">{isDeleting ? usage : t('common.discard.message')}</AppText>
+      </Sheet>
+    );
+  }
 
   const footer = (
     <>
@@ -54,32 +87,6 @@ export function TagSheet({ tag, onClose }: TagSheetProps): ReactElement {
         name="color"
         render={({ field }) => <TagColorPicker value={field.value} onChange={field.onChange} />}
       />
-      {question === 'delete' && (
-        <ConfirmDialog
-          destructive
-          title={t('tags.delete.question', { name: tag?.name })}
-          message={
-            termCount > 0 ? t('tags.delete.inUse', { count: termCount }) : t('tags.delete.unused')
-          }
-          confirmLabel={t('common.delete')}
-          onConfirm={() => {
-            setQuestion(null);
-            void deleteTag();
-          }}
-          onCancel={() => setQuestion(null)}
-        />
-      )}
-      {question === 'discard' && (
-        <ConfirmDialog
-          destructive
-          title={t('common.discard.title')}
-          message={t('common.discard.message')}
-          confirmLabel={t('common.discard.confirm')}
-          cancelLabel={t('common.discard.cancel')}
-          onConfirm={onClose}
-          onCancel={() => setQuestion(null)}
-        />
-      )}
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { fillField, pressControl } from '../../../dev/testing/render-app';
 import { createStockFixture, getVisibleTitles } from '../../../dev/testing/stock-fixture';
 
@@ -31,6 +31,17 @@ it('refuses a name that is in use, in any letter case', async () => {
   await pressControl('Save');
 
   expect(await screen.findByText(/already has a tag with this name/)).toBeOnTheScreen();
+});
+
+it('keeps a color that a colleague sets during a rename', async () => {
+  const { server, getStoredTags } = await openTags();
+  await pressControl('Edit Promo');
+  await act(async () => server.seedTag({ ...getStoredTags()[0], color: 'pink' }));
+
+  await fillField('Name', 'Sale');
+  await pressControl('Save');
+
+  await waitFor(() => expect(getStoredTags()[0]).toMatchObject({ name: 'Sale', color: 'pink' }));
 });
 
 it('renames and recolors a tag', async () => {
@@ -68,4 +79,15 @@ it('gives a worker no way to change tags', async () => {
   await screen.findByText(/Your manager creates them/);
 
   expect(screen.queryByRole('button', { name: /^(New tag|Edit Promo)$/ })).toBeNull();
+});
+
+it('keeps the typed name when the user declines to discard it', async () => {
+  await openTags();
+  await pressControl('New tag');
+  await fillField('Name', 'Shelf B');
+  await pressControl('Close');
+
+  await pressControl('Keep editing');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Shelf B');
 });

@@ -5,7 +5,7 @@ import { useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { Tag } from '../../api/types';
-import { createTextSchema, useClientOpId } from '../../components';
+import { createTextSchema, getChangedFields, useClientOpId } from '../../components';
 import { useClient, useOpenStore, useShelfQuery } from '../../context';
 import type { TagFields, TagWrite } from '../../sync/types';
 
@@ -41,6 +41,14 @@ export function useTagForm(tag: Tag | undefined, onDone: () => void): TagForm {
     ),
   });
 
+  /** An update carries only the changed fields, which keeps a colleague's edit of the other. */
+  function createSaveOperation(fields: TagFields): TagWrite {
+    const base = { clientOpId: getClientOpId(fields), id };
+    return tag
+      ? { ...base, type: 'updateTag', fields: getChangedFields(fields, tag) }
+      : { ...base, type: 'createTag', fields };
+  }
+
   function enqueueOperation(operation: TagWrite): Promise<void> {
     return engine.enqueue(operation).then(onDone, setError);
   }
@@ -48,14 +56,7 @@ export function useTagForm(tag: Tag | undefined, onDone: () => void): TagForm {
   return {
     control,
     error,
-    saveTag: handleSubmit((fields) =>
-      enqueueOperation({
-        type: tag ? 'updateTag' : 'createTag',
-        clientOpId: getClientOpId(fields),
-        id,
-        fields,
-      }),
-    ),
+    saveTag: handleSubmit((fields) => enqueueOperation(createSaveOperation(fields))),
     deleteTag: () => enqueueOperation({ type: 'deleteTag', clientOpId: client.createId(), id }),
   };
 }

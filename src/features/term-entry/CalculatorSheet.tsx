@@ -3,14 +3,20 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Card } from '../../api/types';
-import { AppText, Button, Chip, ChipRow, ErrorBanner, SelectField, Sheet } from '../../components';
 import {
+  AppText,
+  Button,
+  Chip,
+  ChipRow,
+  ErrorBanner,
   isSameShelfLife,
   parseShelfLifeInput,
+  SelectField,
+  Sheet,
   ShelfLifeField,
   toShelfLifeInput,
-} from '../../components/ShelfLifeField';
-import { useSaveOperations } from '../../components/use-save-operations';
+  useSaveOperations,
+} from '../../components';
 import { useClient, usePlatform, useToday } from '../../context';
 import { useFormatter } from '../../i18n/use-formatter';
 import { createThemedStyles, radius, spacing } from '../../theme';

@@ -8,6 +8,8 @@ import { createThemedStyles, spacing } from '../../theme';
 import { DateDigits } from './DateDigits';
 import { DateTools } from './DateTools';
 import { ExpiryStatusBadge } from './ExpiryStatusBadge';
+import { getRowDate } from './term-row';
+import { useDateContext } from './use-date-context';
 import type { TermForm } from './use-term-form';
 import { useTermTexts } from './use-term-texts';
 
@@ -31,6 +33,21 @@ function getNotes(t: TFunction, { row, problem, existingQuantity }: TermForm): N
   return notes;
 }
 
+function useDescription({ problem, expiryDate, otherRows }: TermForm): string | null {
+  const { t } = useTranslation();
+  const { formatDateInWords, formatTerm } = useTermTexts();
+  const context = useDateContext();
+  const lastRow = otherRows.at(-1);
+  const lastDate = lastRow && getRowDate(lastRow, context);
+
+  // On a small screen the keypad covers the finished rows, so this confirms "Add another".
+  if (problem === 'empty' && lastRow && lastDate) {
+    return t('termEntry.date.next', { details: formatTerm(lastDate, lastRow.quantity) });
+  }
+  if (problem) return t(`termEntry.problems.${problem}`, { max: LIMITS.quantity.max });
+  return expiryDate && formatDateInWords(expiryDate);
+}
+
 interface DateCardProps {
   form: TermForm;
   productionDate?: IsoDate;
@@ -40,13 +57,10 @@ interface DateCardProps {
 export function DateCard({ form, productionDate }: DateCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatDateInWords } = useTermTexts();
+  const description = useDescription(form);
   const { row, problem, expiryDate } = form;
   const isError = problem !== null && problem !== 'empty' && problem !== 'incomplete';
   const label = t(row.isRecount ? 'termEntry.date.recountLabel' : 'termEntry.date.label');
-  const description = problem
-    ? t(`termEntry.problems.${problem}`, { max: LIMITS.quantity.max })
-    : expiryDate && formatDateInWords(expiryDate);
 
   return (
     <Card

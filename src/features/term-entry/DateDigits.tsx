@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 import { AppText } from '../../components';
-import { useColors } from '../../theme';
+import { MAX_FIXED_WIDTH_FONT_SCALE, useColors } from '../../theme';
 import { useDateContext } from './use-date-context';
 
 const SEPARATORS: Record<DateOrder, string> = { DMY: '.', MDY: '/' };
@@ -20,7 +20,7 @@ export function DateDigits({ digits }: { digits: string }): ReactElement {
     (context.dateOrder === 'DMY' ? day + month : month + day) + t('termEntry.date.yearPlaceholder');
 
   return (
-    <AppText variant="display" maxFontSizeMultiplier={1.2} numberOfLines={1}>
+    <AppText variant="display" maxFontSizeMultiplier={MAX_FIXED_WIDTH_FONT_SCALE} numberOfLines={1}>
       {getDateDigits(digits, context).map(({ value, isTyped }, index) => (
         <Text key={index} style={{ color: isTyped ? colors.text : colors.outline }}>
           {SEPARATED_INDEXES.includes(index) && SEPARATORS[context.dateOrder]}

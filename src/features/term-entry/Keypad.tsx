@@ -23,6 +23,7 @@ export function Keypad({ isCompact, onKey }: KeypadProps): ReactElement {
     return (
       <Touchable
         key={label}
+        repeatable
         aria-label={label}
         onPress={() => {
           haptics.playEffect('selection');

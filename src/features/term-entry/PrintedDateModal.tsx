@@ -1,8 +1,7 @@
 import { parsePrintedDate, type IsoDate } from '@shelfround/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, ListRow, RowGroup } from '../../components';
-import { PhotoCaptureModal } from '../../components/camera/PhotoCaptureModal';
+import { Banner, Button, ListRow, PhotoCaptureModal, RowGroup } from '../../components';
 import { usePlatform } from '../../context';
 import { useFormatter } from '../../i18n/use-formatter';
 import type { PhotoId } from '../../platform';

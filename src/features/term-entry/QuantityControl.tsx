@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, IconButton, Touchable } from '../../components';
 import { useFormatter } from '../../i18n/use-formatter';
-import { createThemedStyles, radius, spacing } from '../../theme';
+import { createThemedStyles, MAX_FIXED_WIDTH_FONT_SCALE, radius, spacing } from '../../theme';
 import type { TermForm } from './use-term-form';
 
 /** Pressing the number directs the keypad to it. */
@@ -19,6 +19,7 @@ export function QuantityControl({ form }: { form: TermForm }): ReactElement {
   return (
     <View style={styles.control}>
       <IconButton
+        repeatable
         icon="remove"
         label={t('common.decrease', { label })}
         disabled={quantity <= LIMITS.quantity.min}
@@ -31,14 +32,19 @@ export function QuantityControl({ form }: { form: TermForm }): ReactElement {
         onPress={() => dispatch({ type: 'selectField', field: 'quantity' })}
         style={[styles.value, form.activeField === 'quantity' && styles.active]}
       >
-        <AppText variant="title" maxFontSizeMultiplier={1.2}>
+        <AppText variant="title" maxFontSizeMultiplier={MAX_FIXED_WIDTH_FONT_SCALE}>
           {formatNumber(quantity)}
         </AppText>
-        <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2}>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_FIXED_WIDTH_FONT_SCALE}
+        >
           {t('termEntry.quantity.unit', { count: quantity })}
         </AppText>
       </Touchable>
       <IconButton
+        repeatable
         icon="add"
         label={t('common.increase', { label })}
         disabled={quantity >= LIMITS.quantity.max}

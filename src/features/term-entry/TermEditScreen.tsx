@@ -12,7 +12,7 @@ import {
   ScreenHeader,
   useLeaveScreen,
 } from '../../components';
-import { useClient, useOpenStore, useShelfQuery, useShowToast } from '../../context';
+import { useCard, useClient, useOpenStore, useShowToast } from '../../context';
 import type { MainScreenProps } from '../../navigation/routes';
 import { createRowForTerm } from './term-row';
 import { TermFormLayout } from './TermFormLayout';
@@ -84,9 +84,7 @@ export function TermEditScreen({ route }: MainScreenProps<'TermEdit'>): ReactEle
   const { engine } = useOpenStore();
   // The form edits the term as it was when the screen opened. Its quantity is the `baseQuantity`.
   const [term] = useState(() => engine.data.terms.get(engine.resolveId(route.params.termId)));
-  const card = useShelfQuery(
-    (shelf) => term && shelf.data.cards.get(engine.resolveId(term.itemId)),
-  );
+  const card = useCard(term?.itemId);
 
   if (term && card && isOpenStatus(term.status)) return <TermEditForm term={term} card={card} />;
   return (

@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Card } from '../../api/types';
-import { Button, IconButton } from '../../components';
-import { DeletedCardScreen } from '../../components/DeletedCardScreen';
-import { useOpenStore, useShelfQuery } from '../../context';
+import { Button, DeletedCardScreen, IconButton } from '../../components';
+import { useCard } from '../../context';
 import type { TermEntryParams } from '../../navigation/entry-screens';
 import type { MainScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
@@ -56,9 +55,8 @@ function TermEntryForm({ card, params }: { card: Card; params: TermEntryParams }
 
 export function TermEntryScreen({ route }: MainScreenProps<'TermEntry'>): ReactElement {
   const { t } = useTranslation();
-  const { engine } = useOpenStore();
   const { params } = route;
-  const card = useShelfQuery((shelf) => shelf.data.cards.get(engine.resolveId(params.cardId)));
+  const card = useCard(params.cardId);
   if (!card) return <DeletedCardScreen title={t('termEntry.addTitle')} />;
   return <TermEntryForm card={card} params={params} />;
 }

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import type { IsoDate } from '@shelfround/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,8 +12,9 @@ import {
   IconButton,
   Screen,
   ScreenHeader,
+  useCardDetails,
 } from '../../components';
-import { useCardDetails } from '../../components/CardRow';
+import { useHideToast } from '../../context';
 import { size, spacing } from '../../theme';
 import { DateCard } from './DateCard';
 import { Keypad } from './Keypad';
@@ -68,6 +69,9 @@ export function TermFormLayout({
   const { height, fontScale } = useWindowDimensions();
   const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
   const item = <ItemSummary card={form.card} isCompact={isCompact} />;
+
+  // A toast from the previous screen would cover the keypad's bottom row and take its taps.
+  useFocusEffect(useHideToast());
 
   return (
     <Screen

@@ -132,6 +132,12 @@ describe('Add another', () => {
     return fixture;
   }
 
+  it('confirms the finished row above the keypad', async () => {
+    await renderWithFinishedRow();
+
+    expect(screen.getByText('Added 20 Jan · 1 pc. Type the next date.')).toBeOnTheScreen();
+  });
+
   it('saves several terms at once', async () => {
     const fixture = await renderWithFinishedRow();
 

@@ -5,6 +5,7 @@ import { useLeaveScreen } from '../../components';
 import { useClient, useOpenStore, useShowToast } from '../../context';
 import type { TermEntryParams } from '../../navigation/entry-screens';
 import type { MainScreenProps } from '../../navigation/routes';
+import { getTotalsText } from '../terms/term-text';
 import { createRowFromNotice, createRowFromScan } from './initial-row';
 import { getRowDate, type TermRow } from './term-row';
 import { useDateContext } from './use-date-context';
@@ -41,7 +42,7 @@ export function useTermEntry(card: Card, params: TermEntryParams): TermEntry {
     const quantity = rows.reduce((sum, row) => sum + row.quantity, 0);
     const onlyDate = rows.length === 1 && rows[0] && getRowDate(rows[0], context);
     if (onlyDate) return formatTerm(onlyDate, quantity);
-    return `${t('common.terms', { count: rows.length })} · ${t('common.pieces', { count: quantity })}`;
+    return getTotalsText(t, { termCount: rows.length, pieceCount: quantity });
   }
 
   function finishSave(): void {

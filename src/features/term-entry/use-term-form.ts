@@ -1,7 +1,7 @@
 import { toTypedDigits, type IsoDate } from '@shelfround/domain';
 import { useCallback, useReducer, useState, type Dispatch } from 'react';
 import type { Card, Term } from '../../api/types';
-import { useSaveOperations } from '../../components/use-save-operations';
+import { useSaveOperations } from '../../components';
 import { useClient, useShelfQuery } from '../../context';
 import type { EnqueueOptions, Operation } from '../../sync/types';
 import {

@@ -1,9 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
-import { GroupHeader } from '../../components';
-import { LongList } from '../../components/LongList';
+import { GroupHeader, LongList } from '../../components';
+import { joinDetails } from '../../i18n/format-text';
 import { useFormatter } from '../../i18n/use-formatter';
 import type { ShelfTerm } from '../../sync/shelf';
-import { joinDetails } from './term-text';
 
 export interface TitledTermGroup {
   id: string;

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { AppText, Icon, Touchable } from '../../components';
 import type { ShelfTerm } from '../../sync/shelf';
-import { createThemedStyles, spacing, useColors } from '../../theme';
+import { createThemedStyles, MAX_FIXED_WIDTH_FONT_SCALE, spacing, useColors } from '../../theme';
 import { TermRow } from './TermRow';
 import type { TermActions } from './use-term-actions';
 
@@ -70,7 +70,13 @@ export function SwipeableTermRow({
             style={[styles.action, { backgroundColor: colors[background] }]}
           >
             <Icon name={icon} size={22} color={foreground} />
-            <AppText variant="label" color={foreground} numberOfLines={1} adjustsFontSizeToFit>
+            <AppText
+              variant="label"
+              color={foreground}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_FIXED_WIDTH_FONT_SCALE}
+            >
               {t(`terms.swipe.${name}`)}
             </AppText>
           </Touchable>

@@ -1,14 +1,24 @@
-import { LIMITS } from '@shelfround/domain';
+import { isOpenStatus, LIMITS } from '@shelfround/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText, Button, Card, ListRow, NumberStepper, RowGroup, Sheet } from '../../components';
-import { ButtonRow } from '../../components/ButtonRow';
-import { useShelfQuery, useToday } from '../../context';
+import {
+  AppText,
+  Banner,
+  Button,
+  ButtonRow,
+  Card,
+  ListRow,
+  NumberStepper,
+  RowGroup,
+  Sheet,
+} from '../../components';
+import { useOpenStore, useShelfQuery, useToday } from '../../context';
+import { joinDetails } from '../../i18n/format-text';
 import { useFormatter } from '../../i18n/use-formatter';
 import type { ShelfTerm } from '../../sync/shelf';
 import { spacing } from '../../theme';
-import { getAuthorText, joinDetails } from './term-text';
+import { getAuthorText } from './term-text';
 import { TermBadges } from './TermBadges';
 import { useTermActions } from './use-term-actions';
 
@@ -28,14 +38,29 @@ export function TermActionsSheet({
   const { t } = useTranslation();
   const { formatLongDate } = useFormatter();
   const today = useToday();
+  const { engine } = useOpenStore();
   const actions = useTermActions();
   const { term, card } = shelfTerm;
   const authorText = useShelfQuery((shelf) => getAuthorText(t, shelf.data, shelfTerm));
+  const currentTerm = useShelfQuery(({ data }) => data.terms.get(engine.resolveId(term.id)));
   const [foundQuantity, setFoundQuantity] = useState(term.quantity);
 
   function runAction(action: (shelfTerm: ShelfTerm) => unknown): void {
     onClose();
     action(shelfTerm);
+  }
+
+  if (!currentTerm || !isOpenStatus(currentTerm.status)) {
+    return (
+      <Sheet
+        title={card.title}
+        subtitle={formatLongDate(term.expiryDate, today)}
+        footer={<Button label={t('common.done')} onPress={onClose} />}
+        onClose={onClose}
+      >
+        <Banner tone="info" message={t('terms.sheet.closedByColleague')} />
+      </Sheet>
+    );
   }
 
   const footer = (

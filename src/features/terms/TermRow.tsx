@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, CardThumbnail, Touchable } from '../../components';
 import { useShelfQuery, useToday } from '../../context';
+import { joinDetails } from '../../i18n/format-text';
 import { useFormatter } from '../../i18n/use-formatter';
 import type { ShelfTerm } from '../../sync/shelf';
 import { spacing } from '../../theme';
-import { getTermTags, joinDetails } from './term-text';
+import { getTermTags } from './term-text';
 import { TermStatusBadge } from './TermStatusBadge';
 
 interface TermRowProps {

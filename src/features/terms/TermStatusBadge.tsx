@@ -3,9 +3,9 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components';
+import { joinDetails } from '../../i18n/format-text';
 import type { ShelfTerm } from '../../sync/shelf';
 import type { Tone } from '../../theme';
-import { joinDetails } from './term-text';
 
 function getBadge(t: TFunction, shelfTerm: ShelfTerm): { label: string; tone: Tone } {
   const { status, daysLeft, section } = shelfTerm;

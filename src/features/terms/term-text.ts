@@ -1,12 +1,8 @@
 import type { TFunction } from 'i18next';
 import type { Tag } from '../../api/types';
+import { joinDetails } from '../../i18n/format-text';
 import type { ShelfTerm, TermList } from '../../sync/shelf';
 import type { SyncData } from '../../sync/types';
-
-/** Joins the parts that are present, as in `4 pcs · Dairy · Promo`. */
-export function joinDetails(parts: readonly (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
 
 export function getTotalsText(t: TFunction, totals: Omit<TermList, 'groups'>): string {
   return joinDetails([

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useClient, useOpenStore, usePlatform, useShowToast } from '../../context';
 import type { Toast } from '../../context/toast-store';
 import { getErrorMessage } from '../../i18n/error-message';
+import { truncateText } from '../../i18n/format-text';
 import type { ShelfTerm } from '../../sync/shelf';
 import { UNDO_DELAY_MS, type TermWrite } from '../../sync/types';
 
@@ -16,12 +17,6 @@ export interface TermActions {
   applyPriceTag(shelfTerm: ShelfTerm): Promise<void>;
   editTerm(shelfTerm: ShelfTerm): void;
   openItem(shelfTerm: ShelfTerm): void;
-}
-
-function shortenTitle(title: string): string {
-  const characters = Array.from(title);
-  if (characters.length <= MAX_TOAST_TITLE_LENGTH) return title;
-  return `${characters.slice(0, MAX_TOAST_TITLE_LENGTH).join('').trimEnd()}…`;
 }
 
 export function useTermActions(): TermActions {
@@ -39,7 +34,8 @@ export function useTermActions(): TermActions {
 
   async function undoOperation(clientOpId: string): Promise<void> {
     const isUndone = await engine.undo(clientOpId);
-    if (!isUndone) showToast({ message: t('terms.toast.tooLateToUndo') });
+
+    showToast({ message: t(isUndone ? 'terms.toast.undone' : 'terms.toast.tooLateToUndo') });
   }
 
   /** Shows `toast` with Undo for as long as the engine holds the operation. */
@@ -77,7 +73,9 @@ export function useTermActions(): TermActions {
   function createClosedToast({ card }: ShelfTerm, textKey: 'removed' | 'soldOut'): Toast {
     const openTermEntry = () => navigation.navigate('TermEntry', { cardId: card.id });
     return {
-      message: t(`terms.toast.${textKey}`, { title: shortenTitle(card.title) }),
+      message: t(`terms.toast.${textKey}`, {
+        title: truncateText(card.title, MAX_TOAST_TITLE_LENGTH),
+      }),
       actions: [{ label: t('terms.toast.nextDate'), onPress: openTermEntry }],
     };
   }
@@ -100,7 +98,11 @@ export function useTermActions(): TermActions {
           type: 'applyDiscount',
           discountPercent: shelfTerm.section?.discountPercent ?? 0,
         },
-        { message: t('terms.toast.priceTag', { title: shortenTitle(shelfTerm.card.title) }) },
+        {
+          message: t('terms.toast.priceTag', {
+            title: truncateText(shelfTerm.card.title, MAX_TOAST_TITLE_LENGTH),
+          }),
+        },
       ),
     editTerm: ({ term }) => navigation.navigate('TermEdit', { termId: term.id }),
     openItem: ({ card }) => navigation.navigate('ItemDetail', { cardId: card.id }),

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Button, Card, CardThumbnail, Icon, ListRow } from '../../components';
 import { useToday } from '../../context';
+import { joinDetails } from '../../i18n/format-text';
 import { useFormatter } from '../../i18n/use-formatter';
 import { isPriceTagMissing, type ShelfTerm } from '../../sync/shelf';
 import { createThemedStyles, radius, spacing } from '../../theme';
-import { joinDetails } from '../terms/term-text';
 
 // Smaller than in other rows, so that the PLU fits on its line at a width of 360.
 const THUMBNAIL_SIZE = 46;

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fillField, pressControl } from '../../../dev/testing/render-app';
+import { MILK_BARCODE } from '../../../dev/testing/scanning';
 import { createStockFixture } from '../../../dev/testing/stock-fixture';
 
 async function openRemovalList() {
@@ -60,6 +61,39 @@ describe('the removal list', () => {
     await pressControl('Undo');
 
     expect(await screen.findByRole('checkbox', { name: /^Remove Rye bread/ })).not.toBeChecked();
+  });
+
+  it('confirms an Undo', async () => {
+    await openRemovalList();
+    await pressControl(/^Remove Rye bread/, 'checkbox');
+
+    await pressControl('Undo');
+
+    expect(await screen.findByText('Undone')).toBeOnTheScreen();
+  });
+
+  it('withdraws the actions of an open term that a colleague closes', async () => {
+    const { server, term } = await openRemovalList();
+    await pressControl(/^Rye bread/);
+
+    await act(async () => server.seedTerm({ ...term, status: 'sold_out' }));
+
+    expect(await screen.findByText(/^A colleague has just dealt with/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Remove 5 pcs' })).toBeNull();
+  });
+
+  it('keeps the toast off the keypad of Term entry', async () => {
+    const { term, server, platform } = await openRemovalList();
+    await act(async () => server.seedCard({ id: term.itemId, barcode: MILK_BARCODE }));
+    await pressControl(/^Remove Rye bread/, 'checkbox');
+    await screen.findByRole('button', { name: 'Undo' });
+
+    await pressControl('Scan');
+    await waitFor(() => expect(platform.camera.isScanning()).toBe(true));
+    await act(async () => platform.camera.emitScan(MILK_BARCODE));
+
+    await screen.findByRole('button', { name: 'Add another' });
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
 
   it('withdraws Undo once the change is released', async () => {

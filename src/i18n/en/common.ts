@@ -1,6 +1,6 @@
 export const common = {
   appName: 'Shelfround',
-  add: 'Add',
+
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',

@@ -10,6 +10,7 @@ export const termEntry = {
   editRow: 'Change {{details}}',
   removeRow: 'Remove {{details}}',
   date: {
+    next: 'Added {{details}}. Type the next date.',
     label: 'Expiry date',
     recountLabel: 'Recount',
     dayPlaceholder: 'DD',

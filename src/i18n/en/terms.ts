@@ -44,6 +44,7 @@ export const terms = {
   },
   swipe: { editTerm: 'Edit', markSoldOut: 'Sold out', removeTerm: 'Remove' },
   sheet: {
+    closedByColleague: 'A colleague has just dealt with this term. There is nothing left to do.',
     edit: 'Edit term',
     openItem: 'All terms of this item',
     piecesFound: 'Pieces found on the shelf',
@@ -55,6 +56,7 @@ export const terms = {
     priceTag: 'Price tag applied: {{title}}',
     nextDate: 'Next date',
     undo: 'Undo',
+    undone: 'Undone',
     tooLateToUndo: 'Too late to undo: the change was already sent.',
   },
   closed: {

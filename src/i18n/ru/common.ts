@@ -1,6 +1,6 @@
 export const common = {
   appName: 'Shelfround',
-  add: 'Добавить',
+
   back: 'Назад',
   cancel: 'Отмена',
   close: 'Закрыть',

@@ -52,9 +52,9 @@ export const catalogImport = {
   },
   counts: {
     created: 'Новые',
-    updated: 'Обновлённые',
+    updated: 'Изменены',
     unchanged: 'Без изменений',
-    skipped: 'Пропущенные',
+    skipped: 'Пропущены',
   },
   newSections: 'Новые отделы: {{names}}',
   ignoredColumns: 'Не читаем столбцы: {{names}}',

@@ -12,6 +12,7 @@ export const termEntry = {
   editRow: 'Изменить: {{details}}',
   removeRow: 'Убрать: {{details}}',
   date: {
+    next: 'В списке: {{details}} Введите ещё дату.',
     label: 'Годен до',
     recountLabel: 'Пересчёт',
     dayPlaceholder: 'ДД',

@@ -46,6 +46,7 @@ export const terms = {
   },
   swipe: { editTerm: 'Изменить', markSoldOut: 'Продано', removeTerm: 'Снять' },
   sheet: {
+    closedByColleague: 'Коллега только что закрыл этот срок. Больше ничего делать не нужно.',
     edit: 'Изменить срок',
     openItem: 'Все сроки товара',
     piecesFound: 'Найдено на полке, шт.',
@@ -57,6 +58,7 @@ export const terms = {
     priceTag: 'Ценник наклеен: {{title}}',
     nextDate: 'Новый срок',
     undo: 'Вернуть',
+    undone: 'Действие отменено',
     tooLateToUndo: 'Вернуть уже нельзя: изменение отправлено.',
   },
   closed: {

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import type { PlatformServices } from '..';
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
 import { createNativeAppState } from './app-state';
+import { createNativeAppearance } from './appearance';
 import { BarcodeScanner } from './BarcodeScanner';
 import { createCameraPermission } from './camera-permission';
 import { createNativeFiles } from './files';
@@ -29,6 +30,7 @@ export function createNativePlatform(buildServices: BuildServices): PlatformServ
     keychain: createNativeKeychain(),
     network: createNativeNetwork(appState),
     appState,
+    appearance: createNativeAppearance(),
     camera: { permission: createCameraPermission(), BarcodeScanner, PhotoCamera },
     photos: createNativePhotos(),
     textRecognizer: createNativeTextRecognizer(),
