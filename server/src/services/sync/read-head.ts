@@ -27,7 +27,7 @@ export interface SyncHead {
   changedTerms: TermRow[] | null;
 }
 
-export const MAX_HEAD_TERM_COUNT = 50;
+export const MAX_RECENT_ROW_COUNT = 50;
 
 const { placeholder } = sql;
 const storeCounters = alias(versionCounters, 'store_counters');
@@ -35,7 +35,7 @@ const storeCounters = alias(versionCounters, 'store_counters');
 const changedTermIds = sql`array(
   select id from ${terms}
   where store_id = ${placeholder('storeId')} and version > ${placeholder('sinceVersion')}
-  order by version, id limit ${sql.raw(String(MAX_HEAD_TERM_COUNT + 1))})`;
+  order by version, id limit ${sql.raw(String(MAX_RECENT_ROW_COUNT + 1))})`;
 
 const getHeadQuery = definePreparedQuery((db) =>
   db
@@ -97,7 +97,7 @@ export async function readHead(
   if (!row || !canAccessStore(user, { chainId: row.chain.id, storeId })) {
     throw new ProblemError('not_found', `Store ${storeId} was not found`);
   }
-  const isComplete = !row.hasChangedTags && rows.length <= MAX_HEAD_TERM_COUNT;
+  const isComplete = !row.hasChangedTags && rows.length <= MAX_RECENT_ROW_COUNT;
   return {
     epoch: row.epoch,
     chain: row.chain,

@@ -1,22 +1,19 @@
-import { isDeepStrictEqual } from 'node:util';
-import { readSnapshot, type Queryable } from '../../db/database';
+import { readSnapshot } from '../../db/database';
 import type { SyncPage, User } from '../../schemas/entities';
 import { requireSessionUser, type Authentication } from '../auth/authenticate';
 import type { ServiceContext } from '../context';
-import { decodeCursor, encodeCursor } from '../cursor-codec';
+import { encodeCursor } from '../cursor-codec';
 import { toChain } from '../entities';
 import {
   createInitialCursor,
-  cursorSchema,
-  getEndPositions,
-  isValidCursor,
   parseCursor,
   type Cursor,
   type Position,
   type StreamName,
 } from './cursor';
 import { readHead, type SyncHead } from './read-head';
-import { addTerm, createEmptyRows, createStreams, type PageRows, type Stream } from './streams';
+import { readRecentChanges } from './read-recent-changes';
+import { createEmptyRows, createStreams, type PageRows, type Stream } from './streams';
 
 export const SYNC_PAGE_SIZE = 2000;
 
@@ -26,7 +23,7 @@ export interface SyncQuery {
   pendingOpId?: string;
 }
 
-interface PageContent {
+export interface PageContent {
   user: User;
   head: SyncHead;
   rows: PageRows;
@@ -98,42 +95,13 @@ function readStreamPage(
   });
 }
 
-/**
- * Reads the usual page in one statement instead of six: the phone was up to date, and only a few
- * terms have changed since. Returns undefined in every other case.
- */
-async function readTermPage(
-  db: Queryable,
-  user: User,
-  query: SyncQuery,
-): Promise<PageContent | undefined> {
-  const cursor = query.since ? decodeCursor(cursorSchema, query.since) : undefined;
-  if (!cursor) return undefined;
-  const cursorVersions = {
-    chain: cursor.positions.stores[0],
-    store: cursor.positions.changedTerms[0],
-  };
-  if (!isDeepStrictEqual(cursor.positions, getEndPositions(cursorVersions))) return undefined;
-
-  const head = await readHead(db, user, query, cursorVersions.store);
-  // A change to `user` since authentication would have moved the chain's version.
-  const isChainUnchanged = head.versions.chain === cursorVersions.chain;
-  if (!head.changedTerms || !isChainUnchanged || !isValidCursor(cursor, user, head))
-    return undefined;
-
-  const rows = createEmptyRows();
-  for (const term of head.changedTerms) addTerm(rows, term);
-  const positions = getEndPositions(head.versions);
-  return { user, head, rows, hasMore: false, cursor: { ...cursor, positions } };
-}
-
 export async function readSyncPage(
   context: ServiceContext,
   authentication: Authentication,
   query: SyncQuery,
 ): Promise<SyncPage> {
   const { user, head, rows, hasMore, cursor } =
-    (await readTermPage(context.db, authentication.user, query)) ??
+    (await readRecentChanges(context.db, authentication.user, query)) ??
     (await readStreamPage(context, authentication.sessionId, query));
   return {
     cursor: encodeCursor(cursor),

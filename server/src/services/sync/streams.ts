@@ -9,6 +9,7 @@ import {
   tags,
   terms,
   users,
+  type CardRow,
   type TermRow,
 } from '../../db/schema';
 import type { SyncPage, User } from '../../schemas/entities';
@@ -98,6 +99,11 @@ export function createEmptyRows(): PageRows {
   };
 }
 
+export function addCard(page: PageRows, row: CardRow): void {
+  if (row.deletedAt) page.deleted.cards.push(toTombstone(row));
+  else page.cards.push(toCard(row));
+}
+
 export function addTerm(page: PageRows, row: TermRow): void {
   if (row.deletedAt) page.deleted.terms.push(toTermTombstone(row));
   else page.terms.push(toTerm(row));
@@ -162,8 +168,7 @@ export function createStreams(
       'chain',
       cards,
       and(eq(cards.chainId, user.chainId), isCurrent(cards, 'chain')),
-      (page, row) =>
-        row.deletedAt ? page.deleted.cards.push(toTombstone(row)) : page.cards.push(toCard(row)),
+      addCard,
     ),
     createVersionStream(
       'tags',

@@ -1,6 +1,6 @@
 import { addDays } from '@shelfround/domain';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { MAX_HEAD_TERM_COUNT } from '../../src/services/sync/read-head';
+import { MAX_RECENT_ROW_COUNT } from '../../src/services/sync/read-head';
 import { createChainFixture, TEST_TODAY, useTestApp, type ChainFixture } from '../support';
 
 const testApp = useTestApp();
@@ -13,7 +13,7 @@ beforeEach(async () => {
 });
 
 describe('a phone that was up to date', () => {
-  it.each([0, 1, MAX_HEAD_TERM_COUNT, MAX_HEAD_TERM_COUNT + 1, MAX_HEAD_TERM_COUNT + 2])(
+  it.each([0, 1, MAX_RECENT_ROW_COUNT, MAX_RECENT_ROW_COUNT + 1, MAX_RECENT_ROW_COUNT + 2])(
     'receives %i new terms in order, and only once',
     async (termCount) => {
       const terms = [];
@@ -27,6 +27,33 @@ describe('a phone that was up to date', () => {
       expect((await chain.worker.sync({ since: page.cursor })).terms).toEqual([]);
     },
   );
+
+  it.each([MAX_RECENT_ROW_COUNT, MAX_RECENT_ROW_COUNT + 2])(
+    'receives %i new cards in order, and only once',
+    async (cardCount) => {
+      const ids = [];
+      while (ids.length < cardCount) ids.push((await chain.addCard()).id);
+
+      const page = await chain.worker.sync({ since });
+
+      expect(page.cards.map(({ id }) => id)).toEqual(ids);
+      expect((await chain.worker.sync({ since: page.cursor })).cards).toEqual([]);
+    },
+  );
+
+  it.each([
+    ['sections', () => chain.addSection()],
+    ['stores', () => chain.addStore()],
+    ['users', () => chain.addUser('worker')],
+  ] as const)('receives a change to %s together with a card', async (tableName, addRow) => {
+    const { cursor } = await chain.admin.sync();
+    await addRow();
+    await chain.addCard();
+
+    const page = await chain.admin.sync({ since: cursor });
+
+    expect([page[tableName].length, page.cards.length]).toEqual([1, 1]);
+  });
 
   it('receives a new tag together with a term', async () => {
     const { id } = await chain.addTag();
