@@ -121,3 +121,20 @@ test('the date, the quantity and the keypad fit a 360×640 screen together', asy
     await expect(phone.getByRole('button', { name, exact: true })).toBeInViewport({ ratio: 1 });
   }
 });
+
+test('a recount scrolls the quantity into view when the screen is too short', async ({
+  openPhone,
+}) => {
+  const page = await openPhone(DEMO_LOGINS.harbourWorker, {
+    viewport: { width: 360, height: 540 },
+  });
+  await openScan(page);
+  await scanCode(page, '9520000104016');
+
+  await page
+    .getByRole('checkbox', { name: /^Recount/ })
+    .first()
+    .click();
+
+  await expect(page.getByRole('button', { name: /^Quantity:/ })).toBeInViewport({ ratio: 0.95 });
+});

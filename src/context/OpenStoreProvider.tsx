@@ -30,7 +30,11 @@ function trackToday({ engine, shelf }: OpenStore, appState: AppStateMonitor): ()
 function createQueryClient(): QueryClient {
   const options = { networkMode: 'always', retry: false } as const;
   return new QueryClient({
-    defaultOptions: { queries: options, mutations: { ...options, gcTime: 0 } },
+    // The cache is cleared with the session, so its queries need no expiry timers.
+    defaultOptions: {
+      queries: { ...options, gcTime: Infinity },
+      mutations: { ...options, gcTime: 0 },
+    },
   });
 }
 

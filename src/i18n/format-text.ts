@@ -1,5 +1,6 @@
 const NO_BREAK_SPACE = '\u00A0';
 const SPACE_BEFORE_UNIT = /(\d) (?=[a-zа-яё]{1,4}(?![a-zа-яё]))/gi;
+const SPACE_AFTER_PLU = /(PLU) (?=\d)/g;
 const SPACE_BEFORE_SEPARATOR = / (?=· )/g;
 
 /** Joins the parts that are present, as in `4 pcs · Dairy · Promo`. */
@@ -14,9 +15,10 @@ export function truncateText(text: string, maxLength: number): string {
   return `${characters.slice(0, maxLength).join('').trimEnd()}…`;
 }
 
-/** Keeps a unit on the line of its number, as in `200 g`, and a separator off a line's start. */
+/** Keeps `200 g` and `PLU 10401` on one line, and a separator off a line's start. */
 export function insertNoBreakSpaces(text: string): string {
   return text
     .replace(SPACE_BEFORE_UNIT, `$1${NO_BREAK_SPACE}`)
+    .replace(SPACE_AFTER_PLU, `$1${NO_BREAK_SPACE}`)
     .replace(SPACE_BEFORE_SEPARATOR, NO_BREAK_SPACE);
 }

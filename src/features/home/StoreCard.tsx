@@ -72,7 +72,7 @@ const useStyles = createThemedStyles((colors) => ({
   currentCard: { borderColor: colors.primary },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flex: 1 },
-  counters: { flexDirection: 'row' },
-  counter: { flex: 1 },
+  counters: { flexDirection: 'row', gap: spacing.sm },
+  counter: { flexGrow: 1, flexShrink: 1 },
   label: { fontSize: 12 },
 }));

@@ -21,6 +21,7 @@ import { Keypad } from './Keypad';
 import { OtherRows } from './OtherRows';
 import { QuantityControl } from './QuantityControl';
 import { TagControl } from './TagControl';
+import { useActiveFieldScroll } from './use-active-field-scroll';
 import type { TermForm } from './use-term-form';
 
 /** Below this window height, the item takes the place of the title and the gaps shrink. */
@@ -68,6 +69,9 @@ export function TermFormLayout({
   const navigation = useNavigation();
   const { height, fontScale } = useWindowDimensions();
   const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
+  const { scrollViewRef, handleViewportLayout, handleFieldsLayout } = useActiveFieldScroll(
+    form.activeField,
+  );
   const item = <ItemSummary card={form.card} isCompact={isCompact} />;
 
   // A toast from the previous screen would cover the keypad's bottom row and take its taps.
@@ -96,17 +100,24 @@ export function TermFormLayout({
       }
     >
       <ScrollView
+        ref={scrollViewRef}
+        onLayout={handleViewportLayout}
         persistentScrollbar
         keyboardShouldPersistTaps="handled"
         style={styles.scroll}
         contentContainerStyle={[styles.content, isCompact && styles.compactContent]}
       >
-        {!isCompact && item}
-        {shelfChips}
-        <DateCard form={form} productionDate={productionDate} />
-        <View style={[styles.row, styles.spread]}>
-          <QuantityControl form={form} />
-          <TagControl form={form} />
+        <View
+          onLayout={handleFieldsLayout}
+          style={isCompact ? styles.compactFields : styles.fields}
+        >
+          {!isCompact && item}
+          {shelfChips}
+          <DateCard form={form} productionDate={productionDate} />
+          <View style={[styles.row, styles.spread]}>
+            <QuantityControl form={form} />
+            <TagControl form={form} />
+          </View>
         </View>
         <OtherRows form={form} />
       </ScrollView>
@@ -123,5 +134,7 @@ const styles = StyleSheet.create({
   compactItem: { flex: 1, gap: spacing.sm },
   scroll: { marginHorizontal: -spacing.lg },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  fields: { gap: spacing.sm },
+  compactFields: { gap: spacing.xs },
   compactContent: { gap: spacing.xs, paddingTop: spacing.xs },
 });

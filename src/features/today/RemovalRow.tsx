@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { AppText, CardThumbnail, Icon, ListRow, Touchable } from '../../components';
 import { useToday } from '../../context';
+import { insertNoBreakSpaces } from '../../i18n/format-text';
 import { useFormatter } from '../../i18n/use-formatter';
 import type { ShelfTerm } from '../../sync/shelf';
 import { createThemedStyles, durationMs, radius } from '../../theme';
@@ -40,7 +41,7 @@ export function RemovalRow({
       <AppText variant="captionStrong" color={daysLeft < 0 ? 'danger' : 'text'}>
         {t(`today.${getExpiryTextKey(daysLeft)}`, { date })}
       </AppText>
-      {` · ${t('common.pieces', { count: term.quantity })}`}
+      {insertNoBreakSpaces(` · ${t('common.pieces', { count: term.quantity })}`)}
     </>
   );
 
