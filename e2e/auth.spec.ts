@@ -25,9 +25,9 @@ test('a signed-in user opens the app while the server is unreachable', async ({
   server,
 }) => {
   const page = await openPhone(DEMO_LOGINS.harbourWorker);
-  await page.waitForFunction(async () =>
-    (await window.shelfroundPreview.storage.getAllKeys()).some((key) => key.includes('cache')),
-  );
+  await expect
+    .poll(() => page.evaluate(() => window.shelfroundPreview.storage.getAllKeys()))
+    .toContain('cache/manifest');
   await server.stop();
 
   await page.reload();
