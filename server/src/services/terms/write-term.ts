@@ -6,9 +6,10 @@ import {
   type TermOperation,
   type TermRefusalCode,
 } from '@shelfround/domain';
+import { eq } from 'drizzle-orm';
 import { runTransaction, type Database, type Queryable, type Transaction } from '../../db/database';
 import { runSequentially } from '../../db/run-sequentially';
-import { operations, type TermRow } from '../../db/schema';
+import { cards, operations, type TermRow } from '../../db/schema';
 import { ProblemError, requireFound } from '../../problem-error';
 import type { Term, User } from '../../schemas/entities';
 import { canAccessStore } from '../access';
@@ -154,7 +155,12 @@ async function attemptWrite(
 function writeUnderLock(db: Database, write: TermWrite): Promise<TermWriteResult> {
   return runTransaction(db, async (tx) => {
     await incrementVersion(tx, { type: 'store', id: write.storeId });
-    // With the counter locked, only the deletion of the card can prevent the write.
+    await tx
+      .select({ id: cards.id })
+      .from(cards)
+      .where(eq(cards.id, write.itemId))
+      .for('key share');
+    // With the counter and the card locked, only a deleted card can prevent the write.
     return requireFound(await attemptWrite(tx, write), `Card ${write.itemId}`);
   });
 }
