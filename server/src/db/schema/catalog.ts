@@ -61,7 +61,8 @@ export const cards = pgTable(
   'cards',
   {
     id: uuid().primaryKey(),
-    ...chainColumns,
+    // The keys to the section and the creator cover it. A third check per row would slow imports.
+    chainId: uuid().notNull(),
     barcode: text(),
     /** `getBarcodeKey(barcode)`. */
     barcodeKey: text(),

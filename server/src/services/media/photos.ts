@@ -24,16 +24,14 @@ export async function savePhoto(
   const { resultId, isRepeat } = await runOnce(db, operation, async (tx) => {
     const id = randomUUID();
     const now = clock();
-    await tx
-      .insert(media)
-      .values({
-        ...photo,
-        id,
-        chainId: user.chainId,
-        createdAt: now,
-        pendingUserId: user.id,
-        detachedAt: now,
-      });
+    await tx.insert(media).values({
+      ...photo,
+      id,
+      chainId: user.chainId,
+      createdAt: now,
+      pendingUserId: user.id,
+      detachedAt: now,
+    });
     return { resultId: id };
   });
   return { url: getPhotoUrl(resultId), isCreated: !isRepeat };

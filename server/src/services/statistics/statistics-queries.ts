@@ -1,10 +1,10 @@
 import { addDays } from '@shelfround/domain';
-import { and, between, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, between, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { countWhere } from '../../db/aggregates';
 import { getOnlyRow, type Queryable } from '../../db/database';
 import { stores, terms } from '../../db/schema';
 import type { Statistics } from '../../schemas/statistics';
-import { isInPeriod, toLocalDate, type Period } from '../period';
+import { toLocalDate, type Period } from '../period';
 
 const RANKING_LENGTH = 10;
 
@@ -30,17 +30,20 @@ const isRemoved = sql`${terms.status} = 'removed'`;
 const hasPriceTag = sql`${terms.discountAppliedAt} is not null`;
 const closedDate = toLocalDate(terms.closedAt, stores.timezone);
 
+/** True when the term was closed in `period`, taken in UTC and widened by `marginDays` each way. */
+function isClosedInUtcPeriod({ from, to }: Period, marginDays: number): SQL {
+  const start = `${addDays(from, -marginDays)} 00:00Z`;
+  const end = `${addDays(to, 1 + marginDays)} 00:00Z`;
+  return sql`(${terms.closedAt} >= ${start} and ${terms.closedAt} < ${end})`;
+}
+
 function isSelected({ isSelectedStore, period }: TermSelection): SQL | undefined {
   return and(
     isSelectedStore,
     isNull(terms.deletedAt),
-    // Constant bounds that hold in every time zone spare the exact test for most of the history.
-    isInPeriod(
-      terms.closedAt,
-      { from: addDays(period.from, -1), to: addDays(period.to, 1) },
-      'UTC',
-    ),
-    between(closedDate, period.from, period.to),
+    // Converting to local time is slow, and matters only within a day of the period's ends.
+    isClosedInUtcPeriod(period, 1),
+    or(isClosedInUtcPeriod(period, -1), between(closedDate, period.from, period.to)),
   );
 }
 
