@@ -1,4 +1,4 @@
-import { getSearchTokens, matchesSearchTokens, normalizeSearchText } from '@shelfround/domain';
+import { searchItems } from '@shelfround/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from './AppText';
@@ -35,9 +35,10 @@ export function OptionSheet<Value extends string | number | null>({
 }: OptionSheetProps<Value>): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const tokens = getSearchTokens(query);
-  const matches = options.filter(({ label, description = '' }) =>
-    matchesSearchTokens(normalizeSearchText(`${label} ${description}`), tokens),
+  const matches = searchItems(
+    options,
+    query,
+    ({ label, description = '' }) => `${label} ${description}`,
   );
   const hiddenCount = matches.length - MAX_VISIBLE_OPTIONS;
   const searchField = options.length > MAX_OPTIONS_WITHOUT_SEARCH && (

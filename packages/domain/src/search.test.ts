@@ -1,7 +1,7 @@
-import { getSearchTokens, matchesSearchTokens, normalizeSearchText } from '.';
+import { searchItems } from '.';
 
 function matchesQuery(title, query) {
-  return matchesSearchTokens(normalizeSearchText(title), getSearchTokens(query));
+  return searchItems([title], query, (text) => text).length === 1;
 }
 
 it.each([

@@ -30,12 +30,27 @@ export function normalizeSearchText(text: string): string {
     .replace(REPLACED_CHARACTERS_PATTERN, (match) => CHARACTER_REPLACEMENTS[match] ?? match);
 }
 
-/** Splits `query` into normalized words. An empty result matches everything. */
-export function getSearchTokens(query: string): string[] {
-  return normalizeSearchText(query).split(/\s+/).filter(Boolean);
+/**
+ * Keeps the entries whose `searchText`, from `normalizeSearchText`, contains every word of `query`
+ * in any order. One pass per word is about twice as fast, without a JIT, as a nested loop.
+ */
+export function filterBySearch<Entry extends { searchText: string }>(
+  entries: readonly Entry[],
+  query: string,
+): readonly Entry[] {
+  let matches = entries;
+  for (const word of normalizeSearchText(query).split(/\s+/).filter(Boolean)) {
+    matches = matches.filter((entry) => entry.searchText.includes(word));
+  }
+  return matches;
 }
 
-/** True when `normalizedText` contains every token, in any order. */
-export function matchesSearchTokens(normalizedText: string, tokens: readonly string[]): boolean {
-  return tokens.every((token) => normalizedText.includes(token));
+/** `filterBySearch` for a list that is short enough to normalize on every call. */
+export function searchItems<Item>(
+  items: readonly Item[],
+  query: string,
+  getText: (item: Item) => string,
+): Item[] {
+  const entries = items.map((item) => ({ item, searchText: normalizeSearchText(getText(item)) }));
+  return filterBySearch(entries, query).map(({ item }) => item);
 }

@@ -1,9 +1,4 @@
-import {
-  getSearchTokens,
-  matchesSearchTokens,
-  normalizeSearchText,
-  ROLES,
-} from '@shelfround/domain';
+import { filterBySearch, normalizeSearchText, ROLES } from '@shelfround/domain';
 import type { Store, User } from '../../api/types';
 import { compareNames } from '../stores/use-stores';
 
@@ -43,9 +38,8 @@ export function groupStaff(users: readonly User[], stores: readonly Store[]): St
 
 /** Returns the rows of the users whose name, email or store matches `query`. */
 export function getStaffRows(groups: readonly StaffGroup[], query: string): StaffListRow[] {
-  const tokens = getSearchTokens(query);
   return groups.flatMap(({ store, members }): StaffListRow[] => {
-    const matches = members.filter(({ searchText }) => matchesSearchTokens(searchText, tokens));
+    const matches = filterBySearch(members, query);
     if (matches.length === 0) return [];
     return [
       { type: 'header', key: store?.id ?? 'admins', store, userCount: matches.length },

@@ -1,4 +1,4 @@
-import { getSearchTokens, matchesSearchTokens, normalizeSearchText } from '@shelfround/domain';
+import { searchItems } from '@shelfround/domain';
 import { useState } from 'react';
 import type { Store } from '../../api/types';
 import { useStores } from './use-stores';
@@ -18,11 +18,10 @@ export interface StoreSearch {
 export function useStoreSearch(): StoreSearch {
   const stores = useStores();
   const [query, setQuery] = useState('');
-  const tokens = getSearchTokens(query);
   return {
     storeCount: stores.length,
     isSearchable: stores.length > MAX_STORES_WITHOUT_SEARCH,
-    matches: stores.filter(({ name }) => matchesSearchTokens(normalizeSearchText(name), tokens)),
+    matches: searchItems(stores, query, ({ name }) => name),
     query,
     setQuery,
   };

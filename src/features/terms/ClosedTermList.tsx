@@ -1,9 +1,9 @@
-import type { ClosedStatus } from '@shelfround/domain';
+import { filterBySearch, type ClosedStatus } from '@shelfround/domain';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardSegment, SkeletonList } from '../../components';
 import { useToday } from '../../context';
-import { countPieces, getDateRange, filterBySearch, type TermFilter } from '../../sync/shelf';
+import { countPieces, getDateRange, type TermFilter } from '../../sync/shelf';
 import { ClosedTermsFooter } from './ClosedTermsFooter';
 import { GroupedTermList } from './GroupedTermList';
 import { NoMatchState } from './NoMatchState';

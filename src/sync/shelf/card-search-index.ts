@@ -1,4 +1,4 @@
-import { getSearchTokens, matchesSearchTokens } from '@shelfround/domain';
+import { filterBySearch } from '@shelfround/domain';
 import type { Card } from '../../api/types';
 import { CardIndex } from './card-index';
 import { CardMultimap } from './card-multimap';
@@ -21,11 +21,7 @@ export class CardSearchIndex extends CardIndex {
 
   searchCards(query: string): Card[] {
     this.indexRemainingCards();
-    const tokens = getSearchTokens(query);
-    const cards: Card[] = [];
-    this.sortedEntries.forEach(({ card, searchText }) => {
-      if (matchesSearchTokens(searchText, tokens)) cards.push(card);
-    });
+    const cards = filterBySearch(this.sortedEntries, query).map(({ card }) => card);
 
     const plu = query.trim();
     const exactMatches = this.cardsByPlu.getCards(plu);

@@ -55,7 +55,8 @@ export class TermIndex {
     const section = this.data.sections.get(card.sectionId);
     const daysLeft = this.day.getDaysLeft(term.expiryDate);
     const status = isOpenStatus(term.status) ? this.getOpenStatus(daysLeft, section) : term.status;
-    return { term, card, section, daysLeft, quantity: term.quantity, status, searchText };
+    const { quantity, tagIds } = term;
+    return { term, card, section, daysLeft, quantity, tagIds, status, searchText };
   }
 
   private getTermIdsOfCards(cardIds: ReadonlySet<string>): string[] {

@@ -1,5 +1,4 @@
-import { addDays, EXPIRING_SOON_DAYS, type IsoDate } from '@shelfround/domain';
-import { filterBySearch } from './search-text';
+import { addDays, EXPIRING_SOON_DAYS, filterBySearch, type IsoDate } from '@shelfround/domain';
 import { findPartitionIndex } from './sorted-arrays';
 import type {
   Counters,
@@ -46,8 +45,8 @@ export function filterGroups(
     .filter((group) => !status || group.terms[0]?.status === status)
     .map((group) => {
       let terms = sliceDateRange(group.terms, dateRange);
-      if (sectionId) terms = terms.filter(({ card }) => card.sectionId === sectionId);
-      if (tagId) terms = terms.filter(({ term }) => term.tagIds.includes(tagId));
+      if (sectionId) terms = terms.filter(({ section }) => section?.id === sectionId);
+      if (tagId) terms = terms.filter(({ tagIds }) => tagIds.includes(tagId));
       return { key: group.key, terms };
     });
 }

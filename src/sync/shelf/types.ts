@@ -8,8 +8,9 @@ export interface ShelfTerm {
   /** Undefined while a sync has deleted the section but not yet moved the card. */
   section: Section | undefined;
   daysLeft: number;
-  /** A copy of `term.quantity`: totals over a whole store run twice as fast without the lookup. */
+  /** Copies from `term`: a pass over a whole store runs twice as fast without the lookup. */
   quantity: number;
+  tagIds: readonly string[];
   /** Derived for today. Prefer it to `term.status`, which is as old as the last sync. */
   status: TermStatus;
   /** The card's normalized title, PLU and barcode. */
