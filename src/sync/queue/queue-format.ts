@@ -75,23 +75,9 @@ export interface ParsedQueue {
   isComplete: boolean;
 }
 
-// Each acknowledgement rewrites the whole queue. Its entries are immutable, so their JSON is reused.
-const jsonByEntry = new WeakMap<object, string>();
-
-function serializeEntry(entry: object): string {
-  let json = jsonByEntry.get(entry);
-  if (json === undefined) {
-    json = JSON.stringify(entry);
-    jsonByEntry.set(entry, json);
-  }
-  return json;
-}
-
 export function serializeQueue(chainId: string, state: QueueState): string {
-  const lists = (['operations', 'notices', 'journal'] as const).map(
-    (name) => `"${name}":[${state[name].map(serializeEntry).join(',')}]`,
-  );
-  return `{"formatVersion":${FORMAT_VERSION},"chainId":${JSON.stringify(chainId)},${lists.join(',')}}`;
+  const { operations, notices, journal } = state;
+  return JSON.stringify({ formatVersion: FORMAT_VERSION, chainId, operations, notices, journal });
 }
 
 function parseEntries<Entry>(schema: z.ZodType<Entry>, values: unknown[]): Entry[] {
