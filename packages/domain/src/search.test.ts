@@ -1,4 +1,4 @@
-import { searchItems } from '.';
+import { filterBySearch, searchItems } from '.';
 
 function matchesQuery(title, query) {
   return searchItems([title], query, (text) => text).length === 1;
@@ -20,4 +20,20 @@ it.each([
 
 it('requires every word', () => {
   expect(matchesQuery('Whole milk', 'milk oat')).toBe(false);
+});
+
+it('follows a query as its words are typed and replaced', () => {
+  const entries = ['whole milk', 'oat milk', 'oat bread'].map((searchText) => ({ searchText }));
+
+  const results = ['milk', 'milk o', 'milk oa', 'milk w', 'bread o'].map((query) =>
+    filterBySearch(entries, query).map(({ searchText }) => searchText),
+  );
+
+  expect(results).toEqual([
+    ['whole milk', 'oat milk'],
+    ['whole milk', 'oat milk'],
+    ['oat milk'],
+    ['whole milk'],
+    ['oat bread'],
+  ]);
 });

@@ -30,19 +30,35 @@ export function normalizeSearchText(text: string): string {
     .replace(REPLACED_CHARACTERS_PATTERN, (match) => CHARACTER_REPLACEMENTS[match] ?? match);
 }
 
+interface SearchEntry {
+  searchText: string;
+}
+
+// A keystroke changes only the last word, so the passes for the earlier words are reused.
+const lastPassByList = new WeakMap<object, { word: string; matches: readonly SearchEntry[] }>();
+
+function filterByWord<Entry extends SearchEntry>(
+  entries: readonly Entry[],
+  word: string,
+): readonly Entry[] {
+  const lastPass = lastPassByList.get(entries);
+  if (lastPass?.word === word) return lastPass.matches as readonly Entry[];
+
+  const matches = entries.filter((entry) => entry.searchText.includes(word));
+  lastPassByList.set(entries, { word, matches });
+  return matches;
+}
+
 /**
  * Keeps the entries whose `searchText`, from `normalizeSearchText`, contains every word of `query`
- * in any order. One pass per word is about twice as fast, without a JIT, as a nested loop.
+ * in any order. `entries` must not be modified afterwards.
  */
-export function filterBySearch<Entry extends { searchText: string }>(
+export function filterBySearch<Entry extends SearchEntry>(
   entries: readonly Entry[],
   query: string,
 ): readonly Entry[] {
-  let matches = entries;
-  for (const word of normalizeSearchText(query).split(/\s+/).filter(Boolean)) {
-    matches = matches.filter((entry) => entry.searchText.includes(word));
-  }
-  return matches;
+  const words = normalizeSearchText(query).split(/\s+/).filter(Boolean);
+  return words.reduce(filterByWord, entries);
 }
 
 /** `filterBySearch` for a list that is short enough to normalize on every call. */

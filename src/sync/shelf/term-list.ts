@@ -29,6 +29,7 @@ function sliceDateRange(
   terms: readonly ShelfTerm[],
   { from, to }: DateRange,
 ): readonly ShelfTerm[] {
+  if (!from && !to) return terms;
   const startIndex = from ? findPartitionIndex(terms, ({ term }) => term.expiryDate < from) : 0;
   const endIndex = to ? findPartitionIndex(terms, ({ term }) => term.expiryDate <= to) : undefined;
   return terms.slice(startIndex, endIndex);
