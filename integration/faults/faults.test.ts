@@ -8,6 +8,9 @@ const WRITES_PER_PHONE = 100;
 const WRITE_COUNT = 2 * WRITES_PER_PHONE;
 const SELECT_LISTENERS = `select pid from pg_stat_activity
   where datname = current_database() and application_name = 'shelfround-listener'`;
+const SELECT_DUE_STORES = 'select from stores where last_recomputed_date is null';
+const SELECT_BLOCKED_WRITES = `select from pg_locks join pg_database on pg_database.oid = database
+  where datname = current_database() and relation = 'action_logs'::regclass and not granted`;
 
 let deployment: Deployment;
 let store: StoreFixture;
@@ -47,21 +50,23 @@ async function terminateListeners(): Promise<void> {
   expect(await deployment.countRows(query)).toBe(2);
 }
 
-/** Calls `injectFault` while the first process waits for a write that then commits. */
+/** Calls `injectFault` while the first process waits for a write, and resolves once it commits. */
 async function injectDuringCommit(injectFault: () => Promise<unknown>): Promise<void> {
-  const client = await deployment.pool.connect();
+  const { pool, countRows } = deployment;
+  // A new store's first recomputation would outdate the blocked write, which then saves nothing.
+  await waitUntil(async () => (await countRows(SELECT_DUE_STORES)) === 0);
+
+  // The saving statement skips locked rows, but waits for a table lock and then commits by itself.
+  const client = await pool.connect();
   await client.query('begin');
-  await client.query('select from version_counters where scope_id = $1 for update', [
-    store.storeId,
-  ]);
+  await client.query('lock table action_logs in share mode');
   await store.saveTerms(store.writers[0], 1);
-  const selectBlocked = `select from pg_stat_activity
-    where datname = current_database() and wait_event_type = 'Lock'`;
-  await waitUntil(async () => (await deployment.countRows(selectBlocked)) > 0);
+  await waitUntil(async () => (await countRows(SELECT_BLOCKED_WRITES)) > 0);
 
   await injectFault();
   await client.query('rollback');
   client.release();
+  await waitUntil(async () => (await store.readTotals()).logEntryCount > 0);
 }
 
 async function expectWrittenOnce(writeCount: number): Promise<void> {
