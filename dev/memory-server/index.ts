@@ -1,3 +1,4 @@
+import { parse as parseQuery } from 'node:querystring';
 import { v4 as createUuid } from 'uuid';
 import type { Fetch } from '../../src/api/types';
 import type { CreateHubConnection } from '../../src/sync/types';
@@ -63,7 +64,7 @@ export function createMemoryServer(getNow: () => Date = () => new Date()): Memor
     receivedRoutes.push(route);
 
     const input = {
-      ...Object.fromEntries(url.searchParams),
+      ...parseQuery(url.searchParams.toString()),
       ...(typeof body === 'string' ? JSON.parse(body) : {}),
       ...(isLiteralRoute ? {} : { id: decodeURIComponent(id) }),
     };

@@ -10,7 +10,7 @@ const RETENTION_MS = CLOSED_TERM_RETENTION_DAYS * 86_400_000;
 interface SyncQuery {
   storeId?: string;
   since?: string;
-  pendingOpId?: string;
+  pendingOpId?: string | string[];
 }
 
 interface VersionedRow {
@@ -72,13 +72,18 @@ function readPage({ database, input, getUser }: RouteRequest<SyncQuery>): SyncPa
       .filter((row) => row.version <= lastVersion && row.deleted)
       .map(({ id, version }) => ({ id, version }));
 
+  const pendingOpResults = [input.pendingOpId ?? []].flat().flatMap((clientOpId) => {
+    const resultId = database.findResultId(user, clientOpId);
+    return resultId === undefined ? [] : [[clientOpId, resultId]];
+  });
+
   return {
     cursor: JSON.stringify({ ...cursor, version: lastVersion }),
     hasMore: remainingRowCount > 0,
     serverTime: now.toISOString(),
     storeId,
     remainingRowCount,
-    pendingOpResultId: database.findResultId(user, input.pendingOpId ?? '') ?? null,
+    pendingOpResultIds: Object.fromEntries(pendingOpResults),
     currentUser: user,
     chain: requireFound(database.chains.get(chainId)),
     stores: selectLive(changed.stores),

@@ -16,6 +16,8 @@ type TermInput = WriteInput & { occurredAt?: string };
 type ChangeInput = TermInput & TermChange & { baseQuantity?: number };
 type CreateInput = TermInput & Omit<CreateTermOperation, 'action' | 'occurredAt'>;
 
+type TermWriteInput = ChangeInput | (CreateInput & { action: 'create' });
+
 interface ClosedTermQuery extends Partial<Pick<Term, 'itemId' | 'status'>> {
   storeId: string;
   sectionId?: string;
@@ -90,11 +92,7 @@ function applyOperation(
   return result.term;
 }
 
-function writeTerm({
-  database,
-  input,
-  getUser,
-}: RouteRequest<ChangeInput | (CreateInput & { action: 'create' })>): Term {
+function writeTerm({ database, input, getUser }: RouteRequest<TermWriteInput>): Term {
   const user = getUser();
   const now = database.getNow().toISOString();
   const occurredAt = input.occurredAt && input.occurredAt < now ? input.occurredAt : now;
@@ -113,6 +111,16 @@ function deleteTerm(request: RouteRequest<TermInput & { baseQuantity?: string }>
   const input = { ...request.input, action: 'delete', baseQuantity } as const;
   const { id, version } = writeTerm({ ...request, input });
   return { id, version };
+}
+
+function writeBatch(request: RouteRequest<{ operations: TermWriteInput[] }>): { terms: Term[] } {
+  const terms: Term[] = [];
+  try {
+    for (const input of request.input.operations) terms.push(writeTerm({ ...request, input }));
+  } catch (error) {
+    if (!(error instanceof ProblemError) || terms.length === 0) throw error;
+  }
+  return { terms };
 }
 
 function listClosedTerms({ database, input, getUser }: RouteRequest<ClosedTermQuery>): {
@@ -138,6 +146,7 @@ function listClosedTerms({ database, input, getUser }: RouteRequest<ClosedTermQu
 export const TERM_ROUTES: Routes = {
   'GET /terms': listClosedTerms,
   'POST /terms': createTerm,
+  'POST /terms/batch': writeBatch,
   'PATCH /terms/:id': writeTerm,
   'DELETE /terms/:id': deleteTerm,
 };

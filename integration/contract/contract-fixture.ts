@@ -45,7 +45,7 @@ export async function createContractFixture(server: ContractServer) {
       const body = { ...createIds(), storeId, name, color: 'blue' } as const;
       return getResponseData(api.POST('/tags', { body }));
     },
-    sync(query: { storeId?: string; since?: string; pendingOpId?: string } = {}) {
+    sync(query: { storeId?: string; since?: string; pendingOpId?: string | string[] } = {}) {
       return getResponseData(api.GET('/sync', { params: { query } }));
     },
   };

@@ -48,11 +48,25 @@ export function defineSyncContract(getServer: () => ContractServer): void {
     const existing = await createTerm();
     const ids = createIds();
     const query = { pendingOpId: ids.clientOpId };
-    expect((await sync(query)).pendingOpResultId).toBeNull();
+    expect((await sync(query)).pendingOpResultIds).toEqual({});
 
     await createTerm(ids);
 
-    expect((await sync(query)).pendingOpResultId).toBe(existing.id);
+    expect((await sync(query)).pendingOpResultIds).toEqual({ [ids.clientOpId]: existing.id });
+  });
+
+  it('names only the applied ones among several pending operations', async () => {
+    const { createTerm, sync } = await createContractFixture(getServer());
+    const [first, second, unsent] = [createIds(), createIds(), createIds()];
+    await createTerm(first);
+    await createTerm(second);
+
+    const page = await sync({ pendingOpId: [first, second, unsent].map((ids) => ids.clientOpId) });
+
+    expect(page.pendingOpResultIds).toEqual({
+      [first.clientOpId]: first.id,
+      [second.clientOpId]: first.id,
+    });
   });
 
   it("refuses another store's cursor", async () => {

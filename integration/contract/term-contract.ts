@@ -24,6 +24,20 @@ export function defineTermContract(getServer: () => ContractServer): void {
     expect(await createTerm({ quantity: 3 })).toMatchObject({ id, quantity: 8 });
   });
 
+  it('applies a batch up to its first refused operation', async () => {
+    const { api, createTerm } = await createContractFixture(getServer());
+    const { id } = await createTerm({ quantity: 5 });
+    const operations = [
+      { ...createIds(), id, action: 'sold_out' as const },
+      { ...createIds(), id, action: 'edit' as const, quantity: 2 },
+      { ...createIds(), id, action: 'sold_out' as const },
+    ];
+
+    const { terms } = await getResponseData(api.POST('/terms/batch', { body: { operations } }));
+
+    expect(terms).toMatchObject([{ id, status: 'sold_out', quantity: 5 }]);
+  });
+
   it('stores a past date as to_remove', async () => {
     const { createTerm } = await createContractFixture(getServer());
 

@@ -60,7 +60,7 @@ export async function createStoreFixture({ servers, pool }: Deployment) {
   for (const phone of writers) {
     phone.interceptor = async ({ route }, forward) => {
       const response = await forward();
-      if (route === 'POST /terms') writeStatuses.push(response.status);
+      if (route.startsWith('POST /terms')) writeStatuses.push(response.status);
       return response;
     };
   }

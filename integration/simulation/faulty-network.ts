@@ -19,6 +19,7 @@ export class FaultyNetwork {
   faultPercent = 0;
   faultCount = 0;
   requestCount = 0;
+  batchCount = 0;
   /** The routes for which the server itself answered 5xx. */
   readonly serverErrors: string[] = [];
   private readonly random: Random;
@@ -99,6 +100,7 @@ export class FaultyNetwork {
       headers.authorization = 'Bearer expired';
 
     this.requestCount += 1;
+    if (url.endsWith('/terms/batch')) this.batchCount += 1;
     const response = await this.fetchServer(url, { ...init, headers });
     if (response.status >= 500) this.serverErrors.push(`${init.method} ${new URL(url).pathname}`);
     const body = (await response.text()) || null;

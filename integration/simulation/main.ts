@@ -55,7 +55,7 @@ async function runSimulation(): Promise<void> {
   console.log(
     `${results.length} seeds, ${failedCount} failed: ${sumField('actionCount')} actions, ` +
       `${sumField('noticeCount')} notices, ${sumField('requestCount')} requests, ` +
-      `${sumField('faultCount')} network faults, ${Math.round(process.uptime())} s`,
+      `${sumField('batchCount')} batches, ${sumField('faultCount')} network faults, ${Math.round(process.uptime())} s`,
   );
   if (failedCount > 0) process.exitCode = 1;
 }

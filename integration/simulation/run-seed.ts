@@ -23,6 +23,7 @@ export interface SeedResult {
   actionCount: number;
   noticeCount: number;
   requestCount: number;
+  batchCount: number;
   faultCount: number;
 }
 
@@ -117,6 +118,7 @@ export async function runSeed(
       actionCount: world.savedActions.length,
       noticeCount: actors.flatMap(({ phone }) => phone.status.notices).length,
       requestCount: network.requestCount,
+      batchCount: network.batchCount,
       faultCount: network.faultCount,
     };
   } finally {

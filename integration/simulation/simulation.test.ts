@@ -41,7 +41,9 @@ describe('the oracle', () => {
   it('finds an action logged twice when the server cannot recognize a repeat', async () => {
     const replaceClientOpId: Fetch = (url, init) => {
       if (typeof init.body !== 'string' || !url.includes('/terms')) return fetch(url, init);
-      const body = JSON.stringify({ ...JSON.parse(init.body), clientOpId: randomUUID() });
+      const body = JSON.stringify(JSON.parse(init.body), (key, value) =>
+        key === 'clientOpId' ? randomUUID() : value,
+      );
       return fetch(url, { ...init, body });
     };
 

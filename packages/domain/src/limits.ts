@@ -14,6 +14,7 @@ export const LIMITS = {
   barcodeLength: { max: 128 },
   pluLength: { max: 32 },
   tagsPerTerm: { max: 50 },
+  operationsPerBatch: { max: 25 },
   expiryYearsAhead: 10,
   photoBytes: 15 * 1024 * 1024,
   photoPixels: 60_000_000,

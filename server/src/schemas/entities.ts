@@ -140,9 +140,11 @@ export const syncPageSchema = z
     serverTime: instant,
     storeId: id,
     remainingRowCount: integer.describe('An estimate of the rows on the following pages.'),
-    pendingOpResultId: id
-      .nullable()
-      .describe("The id of the resulting row, if this page's snapshot contains `pendingOpId`."),
+    pendingOpResultIds: z
+      .record(id, id)
+      .describe(
+        "The resulting row's id for each `pendingOpId` that this page's snapshot contains.",
+      ),
     currentUser: userSchema,
     chain: chainSchema,
     stores: z.array(storeSchema),

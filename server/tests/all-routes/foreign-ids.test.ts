@@ -137,6 +137,6 @@ describe("another chain's sync state", () => {
   it('is not found as a pending operation', async () => {
     const { clientOpId } = await otherChain.createTerm();
 
-    expect((await chain.worker.sync({ pendingOpId: clientOpId })).pendingOpResultId).toBeNull();
+    expect((await chain.worker.sync({ pendingOpId: clientOpId })).pendingOpResultIds).toEqual({});
   });
 });

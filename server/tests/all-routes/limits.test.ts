@@ -86,6 +86,15 @@ describe('the refusal names the limit for', () => {
     expectLimitProblem(response.json(), 'quantity_limit_exceeded', LIMITS.quantity.max);
   });
 
+  it("a batch's operations", async () => {
+    const { max } = LIMITS.operationsPerBatch;
+    const operations = Array(max + 1).fill({ ...chain.buildTermBody(), action: 'create' });
+
+    const response = await sendFields('POST /terms/batch', { operations });
+
+    expectLimitProblem(response.json(), 'validation_failed', max);
+  });
+
   it('a JSON body', async () => {
     const response = await sendFields('POST /cards', { padding: 'x'.repeat(2 ** 20) });
 

@@ -131,6 +131,9 @@ export const VALID_REQUESTS: Record<
   'POST /terms': async (chain) => ({
     body: chain.buildTermBody({ itemId: (await chain.addCard()).id }),
   }),
+  'POST /terms/batch': (chain) => ({
+    body: { operations: [{ ...chain.buildTermBody(), action: 'create' }] },
+  }),
   'PATCH /terms/{id}': async (chain) =>
     buildChange(await createTerm(chain), { action: 'edit', quantity: 2, discountPercent: 30 }),
   'DELETE /terms/{id}': async (chain) => buildDeletion(await createTerm(chain)),

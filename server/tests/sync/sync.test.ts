@@ -163,13 +163,15 @@ describe('pendingOpId', () => {
     const existing = await chain.createTerm();
     await chain.createTerm({ clientOpId: pendingOpId });
 
-    expect((await chain.worker.sync({ pendingOpId })).pendingOpResultId).toBe(existing.id);
+    expect((await chain.worker.sync({ pendingOpId })).pendingOpResultIds).toEqual({
+      [pendingOpId]: existing.id,
+    });
   });
 
-  it("is answered with null for another user's operation", async () => {
+  it("is left out for another user's operation", async () => {
     const { clientOpId } = await chain.createTerm({}, chain.manager);
 
-    expect((await chain.worker.sync({ pendingOpId: clientOpId })).pendingOpResultId).toBeNull();
+    expect((await chain.worker.sync({ pendingOpId: clientOpId })).pendingOpResultIds).toEqual({});
   });
 });
 

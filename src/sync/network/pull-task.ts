@@ -6,9 +6,10 @@ import type { LoadedCache } from '../cache/cache-storage';
 import { TABLE_NAMES } from '../cache/changed-ids';
 import { Replica } from '../cache/replica';
 import type { OperationQueue } from '../queue/operation-queue';
-import { getHead, resolveIds } from '../queue/queue-state';
+import { getPendingEntries } from '../queue/queue-batch';
+import { resolveIds } from '../queue/queue-state';
 import type { LoadProgress, Operation } from '../types';
-import { acknowledgeOperation } from './acknowledge-operation';
+import { acknowledgeOperations } from './acknowledge-operations';
 import type { LoopTask } from './task-loop';
 
 const PRUNE_INTERVAL_MS = 3_600_000;
@@ -87,14 +88,15 @@ export class PullTask implements LoopTask {
     const { load } = this;
     const header = (load ? load.replica : this.replica)?.header;
     const storeId = header?.storeId ?? load?.storeId;
-    const head = getHead(this.options.queue.state)?.operation;
+    const pending = getPendingEntries(this.options.queue.state).map(({ operation }) => operation);
+    const pendingOpIds = pending.map(({ clientOpId }) => clientOpId);
 
     // A request that arrives during the fetch sets the flag again and causes one more sync.
     this.isSyncRequested = false;
     try {
-      const page = await this.fetchPage(storeId, header?.cursor, head?.clientOpId);
+      const page = await this.fetchPage(storeId, header?.cursor, pendingOpIds);
       // `selectStore` may have made the page obsolete.
-      if (load === this.load) await this.applyPage(page, head);
+      if (load === this.load) await this.applyPage(page, pending);
     } catch (error) {
       this.isSyncRequested = true;
       if (load === this.load) this.recover(error, storeId);
@@ -102,7 +104,7 @@ export class PullTask implements LoopTask {
     this.options.onChange();
   }
 
-  private async fetchPage(storeId?: string, since?: string, pendingOpId?: string) {
+  private async fetchPage(storeId?: string, since?: string, pendingOpId?: string[]) {
     const params = { query: { storeId, since, pendingOpId } };
     const page = await getResponseData(this.options.api.GET('/sync', { params }));
     if (typeof page?.cursor !== 'string') throw new NetworkError('The page has no "cursor".');
@@ -125,7 +127,7 @@ export class PullTask implements LoopTask {
     }
   }
 
-  private async applyPage(page: SyncPage, head: Operation | undefined): Promise<void> {
+  private async applyPage(page: SyncPage, pending: Operation[]): Promise<void> {
     const { queue, clock } = this.options;
     this.clockOffsetMs = Date.parse(page.serverTime) - clock.getTime();
     if (JSON.stringify(page.currentUser) !== JSON.stringify(this.user))
@@ -139,10 +141,11 @@ export class PullTask implements LoopTask {
     else this.finishSync(page);
 
     // The rows and the acknowledgement reach the screen together, so nothing is counted twice.
-    const writes: Promise<void>[] = [];
-    if (head && page.pendingOpResultId !== null) {
-      writes.push(acknowledgeOperation(queue, this.replica, head, page.pendingOpResultId));
-    }
+    const results = pending.flatMap((operation) => {
+      const id = page.pendingOpResultIds[operation.clientOpId];
+      return id === undefined ? [] : { operation, id };
+    });
+    const writes = [acknowledgeOperations(queue, this.replica, results)];
     const merges = page.deleted.terms.filter(({ mergedIntoId }) => mergedIntoId !== null);
     for (const { id, mergedIntoId } of merges) queue.replacements.add(id, mergedIntoId as string);
     if (merges.length > 0) {

@@ -1,56 +1,47 @@
 import { NetworkError } from '../../api/errors';
 import { getResponseData } from '../../api/get-response-data';
 import type { ApiClient } from '../../api/types';
-import type { WritableTableName } from '../queue/operation-kinds';
-import type { QueuedOperation, RowTypes } from '../types';
+import {
+  isTermWrite,
+  toTermRequest,
+  type TermRequest,
+  type WritableTableName,
+} from '../queue/operation-kinds';
+import type { TermEntry } from '../queue/queue-batch';
+import type { Operation, QueuedOperation, RowTypes } from '../types';
 
 type WrittenRow = RowTypes[WritableTableName];
 
+type PendingWrite = Promise<{ data?: { id: string } }>;
+
 export interface WriteResult {
+  operation: Operation;
   /** Differs from the operation's id when the server merged its row into another. */
   id: string;
   /** Null when the row is deleted. */
   row: WrittenRow | null;
 }
 
-function startRequest(
-  api: ApiClient,
-  { operation, storeId, occurredAt }: QueuedOperation,
-): Promise<{ data?: { id: string } }> {
+function startTermRequest(api: ApiClient, operation: TermRequest): PendingWrite {
+  if (operation.action === 'create') return api.POST('/terms', { body: operation });
+
+  const { id, clientOpId, baseQuantity, occurredAt } = operation;
+  const path = { id };
+  if (operation.action === 'delete') {
+    const query = { clientOpId, baseQuantity, occurredAt };
+    return api.DELETE('/terms/{id}', { params: { path, query } });
+  }
+  return api.PATCH('/terms/{id}', { params: { path }, body: operation });
+}
+
+function startRequest(api: ApiClient, entry: QueuedOperation): PendingWrite {
+  const { operation, storeId } = entry;
+  if (isTermWrite(operation)) return startTermRequest(api, toTermRequest(operation, entry));
+
   const { id, clientOpId } = operation;
   const params = { path: { id } };
   const deleteParams = { ...params, query: { clientOpId } };
-
   switch (operation.type) {
-    case 'createTerm': {
-      const { type, ...fields } = operation;
-      return api.POST('/terms', { body: { ...fields, storeId, occurredAt } });
-    }
-    case 'editTerm': {
-      const { type, id, ...fields } = operation;
-      return api.PATCH('/terms/{id}', { params, body: { ...fields, action: 'edit', occurredAt } });
-    }
-    case 'removeTerm': {
-      const { type, id, ...fields } = operation;
-      return api.PATCH('/terms/{id}', {
-        params,
-        body: { ...fields, action: 'remove', occurredAt },
-      });
-    }
-    case 'markSoldOut': {
-      const { type, id, ...fields } = operation;
-      const body = { ...fields, action: 'sold_out', occurredAt } as const;
-      return api.PATCH('/terms/{id}', { params, body });
-    }
-    case 'applyDiscount': {
-      const { type, id, ...fields } = operation;
-      const body = { ...fields, action: 'discount_applied', occurredAt } as const;
-      return api.PATCH('/terms/{id}', { params, body });
-    }
-    case 'deleteTerm': {
-      const query = { clientOpId, baseQuantity: operation.baseQuantity, occurredAt };
-      return api.DELETE('/terms/{id}', { params: { ...params, query } });
-    }
     case 'createCard':
       return api.POST('/cards', { body: { ...operation.fields, id, clientOpId } });
     case 'updateCard':
@@ -68,11 +59,25 @@ function startRequest(
   }
 }
 
-export async function sendOperation(api: ApiClient, entry: QueuedOperation): Promise<WriteResult> {
-  const body = await getResponseData(startRequest(api, entry));
+function toWriteResult(operation: Operation, body: { id: string } | undefined): WriteResult {
   if (typeof body?.id !== 'string') throw new NetworkError('The write response has no "id".');
 
-  const isDeletion = ['deleteTerm', 'deleteCard', 'deleteTag'].includes(entry.operation.type);
+  const isDeletion = ['deleteTerm', 'deleteCard', 'deleteTag'].includes(operation.type);
   const { deleted, ...row } = body as WrittenRow & { deleted?: boolean };
-  return { id: body.id, row: isDeletion || deleted ? null : row };
+  return { operation, id: body.id, row: isDeletion || deleted ? null : row };
+}
+
+export async function sendOperation(api: ApiClient, entry: QueuedOperation): Promise<WriteResult> {
+  return toWriteResult(entry.operation, await getResponseData(startRequest(api, entry)));
+}
+
+/** Returns the results of the entries before the first one that the server refused. */
+export async function sendBatch(api: ApiClient, entries: TermEntry[]): Promise<WriteResult[]> {
+  const operations = entries.map((entry) => toTermRequest(entry.operation, entry));
+  const body = await getResponseData(api.POST('/terms/batch', { body: { operations } }));
+  if (!Array.isArray(body?.terms)) throw new NetworkError('The batch response has no "terms".');
+
+  return entries
+    .slice(0, body.terms.length)
+    .map(({ operation }, index) => toWriteResult(operation, body.terms[index]));
 }

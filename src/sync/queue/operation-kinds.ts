@@ -1,8 +1,12 @@
+import type { TermOperation } from '@shelfround/domain';
 import type { CardWrite, Operation, QueuedOperation, TermWrite } from '../types';
 
 export type WritableTableName = 'terms' | 'cards' | 'tags';
 
 export type PhotoWrite = Extract<Operation, { type: 'setCardPhoto' }>;
+
+/** A term write as the domain's rules and the server take it. */
+export type TermRequest = TermOperation & { id: string };
 
 const TABLE_BY_TYPE: Record<Operation['type'], WritableTableName> = {
   createTerm: 'terms',
@@ -20,6 +24,15 @@ const TABLE_BY_TYPE: Record<Operation['type'], WritableTableName> = {
   deleteTag: 'tags',
 };
 
+const ACTION_BY_TYPE = {
+  createTerm: 'create',
+  editTerm: 'edit',
+  removeTerm: 'remove',
+  markSoldOut: 'sold_out',
+  applyDiscount: 'discount_applied',
+  deleteTerm: 'delete',
+} as const;
+
 export function getTableName(operation: Operation): WritableTableName {
   return TABLE_BY_TYPE[operation.type];
 }
@@ -34,4 +47,11 @@ export function isCardWrite(operation: Operation): operation is CardWrite {
 
 export function getOpId(entry: QueuedOperation): string {
   return entry.operation.clientOpId;
+}
+
+export function toTermRequest(
+  { type, ...fields }: TermWrite,
+  { storeId, occurredAt }: QueuedOperation,
+): TermRequest {
+  return { ...fields, action: ACTION_BY_TYPE[type], storeId, occurredAt } as TermRequest;
 }

@@ -66,6 +66,7 @@ const recordSchema = z.object({
   operations: z.array(z.unknown()),
   notices: z.array(z.unknown()),
   journal: z.array(z.unknown()),
+  batchOpIds: z.array(z.string()),
 });
 
 export interface ParsedQueue {
@@ -76,8 +77,8 @@ export interface ParsedQueue {
 }
 
 export function serializeQueue(chainId: string, state: QueueState): string {
-  const { operations, notices, journal } = state;
-  return JSON.stringify({ formatVersion: FORMAT_VERSION, chainId, operations, notices, journal });
+  const { heldOpIds, ...storedState } = state;
+  return JSON.stringify({ formatVersion: FORMAT_VERSION, chainId, ...storedState });
 }
 
 function parseEntries<Entry>(schema: z.ZodType<Entry>, values: unknown[]): Entry[] {
@@ -102,7 +103,7 @@ export function parseQueue(text: string): ParsedQueue | null {
   const journal = parseEntries(journalEntrySchema, record.journal);
   return {
     chainId: record.chainId,
-    state: { operations, notices, journal, heldOpIds: [] },
+    state: { operations, notices, journal, batchOpIds: record.batchOpIds, heldOpIds: [] },
     isComplete:
       operations.length === record.operations.length && notices.length === record.notices.length,
   };

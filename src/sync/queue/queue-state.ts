@@ -17,6 +17,8 @@ export interface QueueState {
    * the queue, so that one atomic write both removes an operation and records its effect.
    */
   journal: readonly JournalEntry[];
+  /** The operations of the batch that awaits its answer. It is stored before the batch is sent. */
+  batchOpIds: readonly string[];
   /** Not persisted, so a restart releases the held operations. */
   heldOpIds: readonly string[];
 }
@@ -25,6 +27,7 @@ export const EMPTY_QUEUE_STATE: QueueState = {
   operations: [],
   notices: [],
   journal: [],
+  batchOpIds: [],
   heldOpIds: [],
 };
 

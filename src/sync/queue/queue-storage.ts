@@ -4,8 +4,9 @@ import { canSeeStore } from '../store-access';
 import type { Notice } from '../types';
 import { getOpId } from './operation-kinds';
 import type { OperationQueue } from './operation-queue';
+import { getPendingEntries } from './queue-batch';
 import { parseQueue } from './queue-format';
-import { EMPTY_QUEUE_STATE, getHead, type QueueState } from './queue-state';
+import { EMPTY_QUEUE_STATE, type QueueState } from './queue-state';
 
 const KEY_PREFIX = 'queue/';
 
@@ -31,10 +32,10 @@ export async function loadQueueState(
 }
 
 function convertToNotices(state: QueueState): Notice[] {
-  // Operations are sent in order, so only the head can have reached the server.
-  const head = getHead(state);
+  const pendingEntries = getPendingEntries(state);
   const notices = state.operations.map((entry): Notice => {
-    return { ...entry, reason: entry === head ? 'outcome_unknown' : 'session_expired' };
+    const reason = pendingEntries.includes(entry) ? 'outcome_unknown' : 'session_expired';
+    return { ...entry, reason };
   });
   return [...state.notices, ...notices];
 }

@@ -1,14 +1,13 @@
 import {
   applyTermOperation,
   isOpenStatus,
-  type TermOperation,
   type TermOperationContext,
   type TermOperationResult,
 } from '@shelfround/domain';
 import type { Card, Tag, Term, User } from '../../api/types';
 import type { PhotoId } from '../../platform';
-import { isTermWrite } from '../queue/operation-kinds';
-import type { QueuedOperation, TermWrite } from '../types';
+import { isTermWrite, toTermRequest } from '../queue/operation-kinds';
+import type { QueuedOperation } from '../types';
 
 export type TermRules = Omit<TermOperationContext, 'term' | 'openTermOnDate'>;
 
@@ -19,22 +18,6 @@ export interface TermPrediction {
   mergedIds: Map<string, string>;
   /** By `clientOpId`. */
   results: Map<string, TermOperationResult>;
-}
-
-const ACTION_BY_TYPE = {
-  createTerm: 'create',
-  editTerm: 'edit',
-  removeTerm: 'remove',
-  markSoldOut: 'sold_out',
-  applyDiscount: 'discount_applied',
-  deleteTerm: 'delete',
-} as const;
-
-function toTermOperation(
-  { type, ...fields }: TermWrite,
-  { storeId, occurredAt }: QueuedOperation,
-): TermOperation {
-  return { ...fields, action: ACTION_BY_TYPE[type], storeId, occurredAt } as TermOperation;
 }
 
 export function followMerges(id: string, mergedIds: ReadonlyMap<string, string>): string {
@@ -60,7 +43,7 @@ export function predictTerms(
     if (!isTermWrite(operation)) continue;
     const id = followMerges(operation.id, mergedIds);
     const expiryDate = 'expiryDate' in operation ? operation.expiryDate : undefined;
-    const result = applyTermOperation(toTermOperation(operation, entry), {
+    const result = applyTermOperation(toTermRequest(operation, entry), {
       ...rules,
       term: terms.get(id),
       openTermOnDate: [...terms.values()].find(

@@ -1,5 +1,6 @@
 import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
+import { LIMITS } from '@shelfround/domain';
 import { z } from 'zod';
 import { syncPageSchema } from '../../schemas/entities';
 import { idSchema } from '../../schemas/fields';
@@ -11,7 +12,10 @@ const MIN_COMPRESSED_BYTES = 8 * 1024;
 const syncQuerySchema = z.object({
   storeId: idSchema.optional().describe("Defaults to the caller's store, or the chain's first."),
   since: z.string().max(4096).optional().describe('The `cursor` of the previous page.'),
-  pendingOpId: idSchema.optional().describe('The `clientOpId` of a write with unknown outcome.'),
+  pendingOpId: z
+    .union([idSchema, z.array(idSchema).max(LIMITS.operationsPerBatch.max)])
+    .optional()
+    .describe('The `clientOpId` of a write with unknown outcome. Repeat it for a batch.'),
 });
 
 export const syncRoutes: RoutePlugin = async (app) => {

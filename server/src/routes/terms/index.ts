@@ -2,7 +2,7 @@ import { termSchema, tombstoneSchema } from '../../schemas/entities';
 import { idParamsSchema } from '../../schemas/fields';
 import { toTombstone } from '../../services/entities';
 import { listClosedTerms } from '../../services/terms/list-closed-terms';
-import { changeTerm, createTerm } from '../../services/terms/term-commands';
+import { applyTermBatch, changeTerm, createTerm } from '../../services/terms/term-commands';
 import type { RoutePlugin } from '../route-plugin';
 import {
   changeTermSchema,
@@ -10,6 +10,8 @@ import {
   closedTermQuerySchema,
   createTermSchema,
   deleteTermSchema,
+  termBatchResultSchema,
+  termBatchSchema,
 } from './schemas';
 
 export const termRoutes: RoutePlugin = async (app) => {
@@ -42,6 +44,21 @@ export const termRoutes: RoutePlugin = async (app) => {
       const isCreated = !isRepeat && term.id === request.body.id;
       return reply.code(isCreated ? 201 : 200).send(term);
     },
+  );
+
+  app.post(
+    '/terms/batch',
+    {
+      schema: {
+        summary: 'Applies several term writes in order, up to the first that is refused',
+        description: 'Answers with a problem only if it refuses the first operation.',
+        body: termBatchSchema,
+        response: { 200: termBatchResultSchema },
+      },
+    },
+    async (request) => ({
+      terms: await applyTermBatch(dependencies, request.user, request.body.operations),
+    }),
   );
 
   app.patch(

@@ -33,22 +33,27 @@ export const createTermSchema = termOperationSchema.extend({
   tagIds: tagIdsSchema.default([]),
 });
 
+const editSchema = changeSchema.extend({
+  action: z.literal('edit'),
+  expiryDate: dateSchema.optional(),
+  quantity: quantitySchema.optional(),
+  tagIds: tagIdsSchema.optional(),
+});
+const removeSchema = changeSchema.extend({
+  action: z.literal('remove'),
+  quantity: quantitySchema.optional().describe('The pieces found on the shelf.'),
+});
+const soldOutSchema = changeSchema.extend({ action: z.literal('sold_out') });
+const discountSchema = changeSchema.extend({
+  action: z.literal('discount_applied'),
+  discountPercent: createIntegerSchema(LIMITS.discountPercent),
+});
+
 export const changeTermSchema = z.discriminatedUnion('action', [
-  changeSchema.extend({
-    action: z.literal('edit'),
-    expiryDate: dateSchema.optional(),
-    quantity: quantitySchema.optional(),
-    tagIds: tagIdsSchema.optional(),
-  }),
-  changeSchema.extend({
-    action: z.literal('remove'),
-    quantity: quantitySchema.optional().describe('The pieces found on the shelf.'),
-  }),
-  changeSchema.extend({ action: z.literal('sold_out') }),
-  changeSchema.extend({
-    action: z.literal('discount_applied'),
-    discountPercent: createIntegerSchema(LIMITS.discountPercent),
-  }),
+  editSchema,
+  removeSchema,
+  soldOutSchema,
+  discountSchema,
 ]);
 
 export const deleteTermSchema = termOperationSchema.extend({
@@ -59,6 +64,23 @@ export const deleteTermSchema = termOperationSchema.extend({
     .max(maxQuantity)
     .optional()
     .describe(BASE_QUANTITY_DESCRIPTION),
+});
+
+const batchOperationSchema = z.discriminatedUnion('action', [
+  createTermSchema.extend({ action: z.literal('create') }),
+  editSchema.extend({ id: idSchema }),
+  removeSchema.extend({ id: idSchema }),
+  soldOutSchema.extend({ id: idSchema }),
+  discountSchema.extend({ id: idSchema }),
+  changeSchema.extend({ action: z.literal('delete'), id: idSchema }),
+]);
+
+export const termBatchSchema = z.object({
+  operations: z.array(batchOperationSchema).min(1).max(LIMITS.operationsPerBatch.max),
+});
+
+export const termBatchResultSchema = z.object({
+  terms: z.array(termSchema).describe('The resulting term of each applied operation, in order.'),
 });
 
 export const closedTermQuerySchema = z.object({

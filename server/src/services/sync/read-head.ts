@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { definePreparedQuery, type Queryable } from '../../db/database';
 import {
@@ -22,7 +22,8 @@ export interface SyncHead {
   chain: ChainRow;
   storeId: string;
   versions: { chain: number; store: number };
-  pendingOpResultId: string | null;
+  /** By `clientOpId`. */
+  pendingOpResultIds: Record<string, string>;
   /** The terms above `sinceVersion`. Null if a tag has changed too, or if there are too many. */
   changedTerms: TermRow[] | null;
 }
@@ -37,6 +38,10 @@ const changedTermIds = sql`array(
   where store_id = ${placeholder('storeId')} and version > ${placeholder('sinceVersion')}
   order by version, id limit ${sql.raw(String(MAX_RECENT_ROW_COUNT + 1))})`;
 
+const pendingOpResultIds = sql<Record<string, string> | null>`(
+  select json_object_agg(client_op_id, result_id) from ${operations}
+  where user_id = ${placeholder('userId')} and client_op_id = any(${placeholder('pendingOpIds')}))`;
+
 const getHeadQuery = definePreparedQuery((db) =>
   db
     .select({
@@ -47,7 +52,7 @@ const getHeadQuery = definePreparedQuery((db) =>
       storeId: storeCounters.scopeId,
       chainVersion: versionCounters.version,
       storeVersion: storeCounters.version,
-      pendingOpResultId: operations.resultId,
+      pendingOpResultIds,
       hasChangedTags: sql<boolean>`exists (
         select from ${tags}
         where ${tags.storeId} = ${stores.id} and ${tags.version} > ${placeholder('sinceVersion')})`,
@@ -57,13 +62,6 @@ const getHeadQuery = definePreparedQuery((db) =>
     .innerJoin(chains, eq(chains.id, stores.chainId))
     .innerJoin(versionCounters, eq(versionCounters.scopeId, chains.id))
     .innerJoin(storeCounters, eq(storeCounters.scopeId, stores.id))
-    .leftJoin(
-      operations,
-      and(
-        eq(operations.userId, placeholder('userId')),
-        eq(operations.clientOpId, placeholder('pendingOpId')),
-      ),
-    )
     .leftJoin(terms, sql`${terms.id} = any(${changedTermIds})`)
     .where(eq(stores.id, placeholder('storeId')))
     .orderBy(terms.version, terms.id)
@@ -83,7 +81,7 @@ async function findFirstStoreId(db: Queryable, user: User): Promise<string> {
 export async function readHead(
   db: Queryable,
   user: User,
-  query: { storeId?: string; pendingOpId?: string },
+  query: { storeId?: string; pendingOpId?: string | string[] },
   sinceVersion: number | null = null,
 ): Promise<SyncHead> {
   const storeId = query.storeId ?? user.storeId ?? (await findFirstStoreId(db, user));
@@ -91,7 +89,7 @@ export async function readHead(
     storeId,
     sinceVersion,
     userId: user.id,
-    pendingOpId: query.pendingOpId ?? null,
+    pendingOpIds: [query.pendingOpId ?? []].flat(),
   });
   const [row] = rows;
   if (!row || !canAccessStore(user, { chainId: row.chain.id, storeId })) {
@@ -103,7 +101,7 @@ export async function readHead(
     chain: row.chain,
     storeId: row.storeId,
     versions: { chain: row.chainVersion, store: row.storeVersion },
-    pendingOpResultId: row.pendingOpResultId,
+    pendingOpResultIds: row.pendingOpResultIds ?? {},
     changedTerms: isComplete ? rows.flatMap(({ term }) => term ?? []) : null,
   };
 }

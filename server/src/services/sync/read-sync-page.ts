@@ -20,7 +20,7 @@ export const SYNC_PAGE_SIZE = 2000;
 export interface SyncQuery {
   storeId?: string;
   since?: string;
-  pendingOpId?: string;
+  pendingOpId?: string | string[];
 }
 
 export interface PageContent {
@@ -109,7 +109,7 @@ export async function readSyncPage(
     serverTime: context.clock().toISOString(),
     storeId: head.storeId,
     remainingRowCount: cursor.remainingRowCount,
-    pendingOpResultId: head.pendingOpResultId,
+    pendingOpResultIds: head.pendingOpResultIds,
     currentUser: user,
     chain: toChain(head.chain),
     ...rows,
