@@ -141,3 +141,37 @@ describe('DELETE /tags/:id', () => {
     expect((await chain.admin.delete(`/tags/${tag.id}`)).json()).toEqual(first.json());
   });
 });
+
+describe('a manager who has been moved to another store', () => {
+  async function moveManager() {
+    const storeId = (await chain.addStore()).id;
+    await chain.admin.patch(`/users/${chain.manager.user.id}`, { storeId });
+  }
+
+  it('gets the result of a repeated create', async () => {
+    const ids = { clientOpId: randomUUID(), id: randomUUID() };
+    const body = { ...ids, storeId: chain.storeId, name: 'Promo', color: 'amber' };
+    const tag = (await chain.manager.post('/tags', body)).json();
+    await moveManager();
+
+    expect((await chain.manager.post('/tags', body)).json()).toEqual(tag);
+  });
+
+  it('gets the result of a repeated change', async () => {
+    const { id } = await chain.addTag();
+    const body = { clientOpId: randomUUID(), color: 'pink' };
+    const tag = (await chain.manager.patch(`/tags/${id}`, body)).json();
+    await moveManager();
+
+    expect((await chain.manager.patch(`/tags/${id}`, body)).json()).toEqual(tag);
+  });
+
+  it('cannot make a new change', async () => {
+    const { id } = await chain.addTag();
+    await moveManager();
+
+    const response = await chain.manager.patch(`/tags/${id}`, { color: 'pink' });
+
+    expect(getProblem(response)).toEqual([404, 'not_found']);
+  });
+});

@@ -1,14 +1,14 @@
 import { CLOSED_TERM_RETENTION_DAYS, type TagColor } from '@shelfround/domain';
 import { and, arrayContains, eq, gte, isNull, or, sql } from 'drizzle-orm';
 import { MS_PER_DAY } from '../../clock';
-import type { Database, Queryable, Transaction } from '../../db/database';
+import { getOnlyRow, type Database, type Queryable, type Transaction } from '../../db/database';
 import { isOpenTerm, tags, terms, type TagRow } from '../../db/schema';
 import { ProblemError, requireFound } from '../../problem-error';
 import type { Tag, Tombstone, User } from '../../schemas/entities';
 import { isInStoreScope, requireRole, requireStore } from '../access';
 import type { ServiceContext } from '../context';
 import { toTag, toTombstone } from '../entities';
-import { writeOnce } from '../operations';
+import { findOperationResult, writeOnce } from '../operations';
 
 export interface TagChange {
   clientOpId: string;
@@ -21,13 +21,24 @@ export interface NewTag extends Required<TagChange> {
   storeId: string;
 }
 
-/** Also returns a deleted tag. */
-async function requireTag(db: Queryable, user: User, id: string): Promise<TagRow> {
+interface TagWrite {
+  user: User;
+  clientOpId: string;
+  /** Throws `not_found` if the store is outside the user's scope. */
+  requireStoreId(): Promise<string>;
+}
+
+/** Also finds a deleted tag. */
+async function requireTagStoreId(db: Queryable, user: User, id: string): Promise<string> {
   const [tag] = await db
-    .select()
+    .select({ storeId: tags.storeId })
     .from(tags)
     .where(and(eq(tags.id, id), isInStoreScope(user, tags)));
-  return requireFound(tag, `Tag ${id}`);
+  return requireFound(tag, `Tag ${id}`).storeId;
+}
+
+async function readTag(db: Queryable, id: string): Promise<TagRow> {
+  return getOnlyRow(await db.select().from(tags).where(eq(tags.id, id)));
 }
 
 export async function listTagIds(db: Queryable, storeId: string): Promise<Set<string>> {
@@ -38,23 +49,28 @@ export async function listTagIds(db: Queryable, storeId: string): Promise<Set<st
   return new Set(rows.map(({ id }) => id));
 }
 
-/** Applies a manager's write under the counter of `storeId`, which must be in the user's scope. */
+/** Applies a manager's write under the counter of its store. */
 async function writeTag(
   db: Database,
-  { user, clientOpId, storeId }: { user: User; clientOpId: string; storeId: string },
-  apply: (tx: Transaction, version: number) => Promise<string>,
+  { user, clientOpId, requireStoreId }: TagWrite,
+  apply: (tx: Transaction, version: number, storeId: string) => Promise<string>,
 ): Promise<{ row: TagRow; isRepeat: boolean }> {
-  const operation = {
-    user,
-    clientOpId,
-    kind: 'tag',
-    scope: { type: 'store', id: storeId },
-  } as const;
-  const { resultId, isRepeat } = await writeOnce(db, operation, async (tx, version) => {
-    requireRole(user, 'manager');
-    return { resultId: await apply(tx, version) };
-  });
-  return { row: await requireTag(db, user, resultId), isRepeat };
+  const operation = { user, clientOpId, kind: 'tag' };
+  // This precedes the scope check: the user may have been moved since the first attempt.
+  const recorded = await findOperationResult(db, operation);
+  if (recorded) return { row: await readTag(db, recorded.resultId), isRepeat: true };
+
+  const storeId = await requireStoreId();
+  const scope = { type: 'store', id: storeId } as const;
+  const { resultId, isRepeat } = await writeOnce(
+    db,
+    { ...operation, scope },
+    async (tx, version) => {
+      requireRole(user, 'manager');
+      return { resultId: await apply(tx, version, storeId) };
+    },
+  );
+  return { row: await readTag(db, resultId), isRepeat };
 }
 
 /** Returns the store's existing tag if it already has one with this name, in any letter case. */
@@ -63,11 +79,11 @@ export async function createTag(
   user: User,
   { clientOpId, ...fields }: NewTag,
 ): Promise<{ tag: Tag; isCreated: boolean }> {
-  const { id: storeId, chainId } = await requireStore(db, user, fields.storeId);
+  const requireStoreId = async () => (await requireStore(db, user, fields.storeId)).id;
   const { row, isRepeat } = await writeTag(
     db,
-    { user, clientOpId, storeId },
-    async (tx, version) => {
+    { user, clientOpId, requireStoreId },
+    async (tx, version, storeId) => {
       const hasSameName = sql`lower(${tags.name}) = lower(${fields.name})`;
       const [duplicate] = await tx
         .select({ id: tags.id })
@@ -75,7 +91,7 @@ export async function createTag(
         .where(and(eq(tags.storeId, storeId), isNull(tags.deletedAt), hasSameName));
       if (duplicate) return duplicate.id;
 
-      await tx.insert(tags).values({ ...fields, chainId, version });
+      await tx.insert(tags).values({ ...fields, chainId: user.chainId, version });
       return fields.id;
     },
   );
@@ -88,8 +104,8 @@ export async function updateTag(
   id: string,
   { clientOpId, ...fields }: TagChange,
 ): Promise<Tag> {
-  const { storeId } = await requireTag(db, user, id);
-  const { row } = await writeTag(db, { user, clientOpId, storeId }, async (tx, version) => {
+  const write = { user, clientOpId, requireStoreId: () => requireTagStoreId(db, user, id) };
+  const { row } = await writeTag(db, write, async (tx, version) => {
     const { rowCount } = await tx
       .update(tags)
       .set({ ...fields, version })
@@ -106,8 +122,8 @@ export async function deleteTag(
   id: string,
   clientOpId: string,
 ): Promise<Tombstone> {
-  const { storeId } = await requireTag(db, user, id);
-  const { row } = await writeTag(db, { user, clientOpId, storeId }, async (tx, version) => {
+  const write = { user, clientOpId, requireStoreId: () => requireTagStoreId(db, user, id) };
+  const { row } = await writeTag(db, write, async (tx, version, storeId) => {
     const now = clock();
     const { rowCount } = await tx
       .update(tags)
