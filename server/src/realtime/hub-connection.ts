@@ -31,6 +31,7 @@ export function handleSocketError(
 
 /** Speaks the hub protocol on one authenticated socket. */
 export class HubConnection {
+  private hasReceivedFrame = false;
   private isHandshakeDone = false;
   private lastReceivedAt = performance.now();
   private lastSentAt = performance.now();
@@ -45,6 +46,7 @@ export class HubConnection {
   receiveFrames(ready: Promise<void>, invoke: InvocationHandler): void {
     let previousFrame = ready;
     this.socket.on('message', (data: Buffer, isBinary) => {
+      this.hasReceivedFrame = true;
       this.lastReceivedAt = performance.now();
       this.socket.pause();
       previousFrame = previousFrame
@@ -71,9 +73,9 @@ export class HubConnection {
 
   /** The client may always reconnect, because a new connection is authenticated again. */
   close(error: string): void {
-    this.send(
-      this.isHandshakeDone ? { type: MessageType.close, error, allowReconnect: true } : { error },
-    );
+    if (this.isHandshakeDone) this.send({ type: MessageType.close, error, allowReconnect: true });
+    // SignalR's client throws an uncaught error at a handshake response that precedes its request.
+    else if (this.hasReceivedFrame) this.send({ error });
     this.socket.close();
   }
 

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { WebSocket } from 'ws';
 import { MAX_HUB_MESSAGE_BYTES } from '../../src/realtime/protocol';
+import { ACCESS_TOKEN_LIFETIME_MS } from '../../src/services/auth/sessions';
 import { createChainFixture, useTestApp, type ChainFixture } from '../support';
 
 const HANDSHAKE = '{"protocol":"json","version":1}\u001e';
@@ -74,6 +75,15 @@ describe('the hub protocol', () => {
     socket.send('x'.repeat(MAX_HUB_MESSAGE_BYTES + 1));
 
     expect((await once(socket, 'close'))[0]).toBe(1009);
+  });
+
+  it('closes without a record if the client has not sent its handshake', async () => {
+    const { socket, records } = await openSocket();
+
+    testApp.advanceTime(ACCESS_TOKEN_LIFETIME_MS);
+
+    await once(socket, 'close');
+    expect(records).toEqual([]);
   });
 
   it('pings a client after 15 s without a message', async () => {
