@@ -22,12 +22,12 @@ export function ItemsScreen({ navigation }: MainScreenProps<'Items'>): ReactElem
   const { t } = useTranslation();
   const isAdmin = useCurrentUser().role === 'admin';
   const [query, setQuery] = useState('');
-  const cards = useShelfQuery(
+  const matches = useShelfQuery(
     useCallback((shelf: ShelfIndex) => shelf.searchCards(query), [query]),
   );
   const isSearching = query.trim() !== '';
   const openNewCard = (): void =>
-    navigation.navigate('CardEdit', cards.length === 0 ? getSearchPrefill(query) : undefined);
+    navigation.navigate('CardEdit', matches.length === 0 ? getSearchPrefill(query) : undefined);
 
   const header = (
     <>
@@ -36,10 +36,10 @@ export function ItemsScreen({ navigation }: MainScreenProps<'Items'>): ReactElem
         <IconButton icon="add" label={t('items.add')} onPress={openNewCard} />
       </ScreenHeader>
       <SearchField label={t('items.search')} value={query} onChangeText={setQuery} />
-      {cards.length > 0 && (
+      {matches.length > 0 && (
         <GroupHeader
           title={t(isSearching ? 'items.found' : 'items.all')}
-          count={cards.length}
+          count={matches.length}
           flush
         />
       )}
@@ -68,12 +68,12 @@ export function ItemsScreen({ navigation }: MainScreenProps<'Items'>): ReactElem
   return (
     <Screen header={header} scrollable={false}>
       <LongList
-        items={cards}
+        items={matches}
         scrollKey={query}
         emptyState={emptyState}
-        keyExtractor={(card) => card.id}
-        renderItem={({ item: card, index }) => (
-          <CardSegment isFirst={index === 0} isLast={index === cards.length - 1}>
+        keyExtractor={({ card }) => card.id}
+        renderItem={({ item: { card }, index }) => (
+          <CardSegment isFirst={index === 0} isLast={index === matches.length - 1}>
             <ItemRow
               card={card}
               onPress={() => navigation.navigate('ItemDetail', { cardId: card.id })}

@@ -19,7 +19,7 @@ import { getSearchPrefill } from '../card-edit/search-prefill';
 export function FindItemScreen({ navigation }: MainScreenProps<'FindItem'>): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const cards = useShelfQuery(useCallback((shelf) => shelf.searchCards(query), [query]));
+  const matches = useShelfQuery(useCallback((shelf) => shelf.searchCards(query), [query]));
   const text = query.trim();
 
   return (
@@ -39,7 +39,7 @@ export function FindItemScreen({ navigation }: MainScreenProps<'FindItem'>): Rea
       }
       footer={
         <Button
-          variant={cards.length === 0 ? 'primary' : 'outline'}
+          variant={matches.length === 0 ? 'primary' : 'outline'}
           icon="add"
           label={t('scan.find.newItem')}
           onPress={() => navigation.replace('CardEdit', getSearchPrefill(query))}
@@ -47,7 +47,7 @@ export function FindItemScreen({ navigation }: MainScreenProps<'FindItem'>): Rea
       }
     >
       <LongList
-        items={cards}
+        items={matches}
         scrollKey={query}
         emptyState={
           <EmptyState
@@ -57,9 +57,9 @@ export function FindItemScreen({ navigation }: MainScreenProps<'FindItem'>): Rea
             message={t(text ? 'scan.find.noMatchMessage' : 'scan.find.emptyMessage')}
           />
         }
-        keyExtractor={(card) => card.id}
-        renderItem={({ item: card, index }) => (
-          <CardSegment isFirst={index === 0} isLast={index === cards.length - 1}>
+        keyExtractor={({ card }) => card.id}
+        renderItem={({ item: { card }, index }) => (
+          <CardSegment isFirst={index === 0} isLast={index === matches.length - 1}>
             <CardRow
               card={card}
               onPress={() => navigation.replace('TermEntry', { cardId: card.id })}

@@ -2,6 +2,10 @@ import { createShelfFixture } from '../../../dev/testing/shelf-fixture';
 
 const SCALE_LABEL = '2302148210869';
 
+function searchCards(shelf, query) {
+  return shelf.searchCards(query).map(({ card }) => card);
+}
+
 describe('card search', () => {
   it.each([
     ['молоко', 'Молоко'],
@@ -12,14 +16,14 @@ describe('card search', () => {
     const card = addCard({ title });
     addCard({ title: 'Oat milk' });
 
-    expect(shelf.searchCards(query)).toEqual([card]);
+    expect(searchCards(shelf, query)).toEqual([card]);
   });
 
   it('lists all cards by title for an empty query', () => {
     const { shelf, addCard } = createShelfFixture();
     for (const title of ['Fig', 'Éclair', 'dates']) addCard({ title });
 
-    expect(shelf.searchCards(' ').map(({ title }) => title)).toEqual(['dates', 'Éclair', 'Fig']);
+    expect(searchCards(shelf, ' ').map(({ title }) => title)).toEqual(['dates', 'Éclair', 'Fig']);
   });
 
   it('puts the card with exactly that PLU first', () => {
@@ -27,7 +31,7 @@ describe('card search', () => {
     const partialMatch = addCard({ title: 'Apple', plu: '1420' });
     const exactMatch = addCard({ title: 'Pear', plu: '42' });
 
-    expect(shelf.searchCards('42')).toEqual([exactMatch, partialMatch]);
+    expect(searchCards(shelf, '42')).toEqual([exactMatch, partialMatch]);
   });
 
   it('drops a deleted card', () => {
@@ -37,7 +41,7 @@ describe('card search', () => {
 
     data.deleteRow('cards', deleted.id);
 
-    expect(shelf.searchCards('1')).toEqual([kept]);
+    expect(searchCards(shelf, '1')).toEqual([kept]);
   });
 });
 
@@ -145,7 +149,7 @@ describe('background indexing', () => {
       scheduledTasks.shift()();
     }
 
-    expect(shelf.searchCards('').map(({ title }) => title)).toEqual(sortedTitles);
+    expect(searchCards(shelf, '').map(({ title }) => title)).toEqual(sortedTitles);
   });
 
   it('stops when the index is disposed', () => {

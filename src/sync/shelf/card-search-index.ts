@@ -5,33 +5,36 @@ import { CardMultimap } from './card-multimap';
 import { getSearchText } from './search-text';
 import { compareText, insertSorted, removeSorted } from './sorted-arrays';
 
-interface Entry {
+export interface CardEntry {
   card: Card;
   searchText: string;
 }
 
-function compareEntries(left: Entry, right: Entry): number {
+function compareEntries(left: CardEntry, right: CardEntry): number {
   return compareText(left.searchText, right.searchText) || compareText(left.card.id, right.card.id);
 }
 
 export class CardSearchIndex extends CardIndex {
-  private sortedEntries: readonly Entry[] = [];
-  private readonly entriesByCardId = new Map<string, Entry>();
+  private sortedEntries: readonly CardEntry[] = [];
+  private readonly entriesByCardId = new Map<string, CardEntry>();
   private readonly cardsByPlu = new CardMultimap();
 
-  searchCards(query: string): Card[] {
+  /** Returns the index's own entries: copying out 50,000 cards would cost as much as the search. */
+  searchCards(query: string): readonly CardEntry[] {
     this.indexRemainingCards();
-    const cards = filterBySearch(this.sortedEntries, query).map(({ card }) => card);
+    const matches = filterBySearch(this.sortedEntries, query);
 
     const plu = query.trim();
-    const exactMatches = this.cardsByPlu.getCards(plu);
-    if (exactMatches.length === 0) return cards;
-    return exactMatches.concat(cards.filter((card) => card.plu !== plu));
+    const exactMatches = this.cardsByPlu
+      .getCards(plu)
+      .flatMap(({ id }) => this.entriesByCardId.get(id) ?? []);
+    if (exactMatches.length === 0) return matches;
+    return exactMatches.concat(matches.filter(({ card }) => card.plu !== plu));
   }
 
   protected indexCards(cardIds: ReadonlySet<string>): void {
-    const staleEntries: Entry[] = [];
-    const addedEntries: Entry[] = [];
+    const staleEntries: CardEntry[] = [];
+    const addedEntries: CardEntry[] = [];
     for (const cardId of cardIds) {
       const staleEntry = this.entriesByCardId.get(cardId);
       if (staleEntry) staleEntries.push(staleEntry);

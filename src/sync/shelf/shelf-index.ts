@@ -9,6 +9,7 @@ import type { Card, Section, Tag, Term } from '../../api/types';
 import { createEmitter, type Unsubscribe } from '../../platform/listeners';
 import type { DataChange, SyncData } from '../types';
 import { CardCatalog, scheduleWithTimer, type ScheduleTask } from './card-catalog';
+import type { CardEntry } from './card-search-index';
 import { findClosedTerms } from './closed-terms';
 import { groupBySection, splitByPriceTag, summarizeRound } from './round';
 import { TermIndex } from './term-index';
@@ -35,6 +36,8 @@ export class ShelfIndex {
   private catalog: CardCatalog;
   /** Dropped when all data is replaced, and built again by the next query. */
   private builtTermIndex: TermIndex | undefined;
+  /** Kept until the next revision, so that a search keystroke does not filter again. */
+  private lastFiltering: { filter: TermFilter; groups: TermGroup<Urgency>[] } | undefined;
   private readonly emitter = createEmitter<void>();
   private readonly unsubscribeFromData: Unsubscribe;
 
@@ -106,7 +109,10 @@ export class ShelfIndex {
   }
 
   getTermList(filter: TermFilter, query = ''): TermList {
-    return createTermList(this.filterGroups(filter), query);
+    if (this.lastFiltering?.filter !== filter) {
+      this.lastFiltering = { filter, groups: this.filterGroups(filter) };
+    }
+    return createTermList(this.lastFiltering.groups, query);
   }
 
   countOpenTerms(filter: TermFilter = {}): number {
@@ -144,7 +150,7 @@ export class ShelfIndex {
   }
 
   /** By title, after the cards whose PLU equals `query`. An empty query finds all. */
-  searchCards(query: string): Card[] {
+  searchCards(query: string): readonly CardEntry[] {
     return this.catalog.searchIndex.searchCards(query);
   }
 
@@ -190,6 +196,7 @@ export class ShelfIndex {
 
   private publishRevision(): void {
     this.revision += 1;
+    this.lastFiltering = undefined;
     this.emitter.emit();
   }
 }

@@ -213,3 +213,13 @@ describe("Home's counters", () => {
     expect(termCounts).toEqual([1, 1, 1, 1, 1, 0, 0, 1]);
   });
 });
+
+it('lists a new term for a filter object that was used before the change', () => {
+  const { shelf, addTerm } = createShelfFixture();
+  const filter = { period: 'expiringSoon' };
+  getTermIds(shelf, filter);
+
+  const term = addTerm({ daysLeft: 3 });
+
+  expect(getTermIds(shelf, filter)).toEqual([term.id]);
+});
