@@ -5,9 +5,9 @@ import { getOpId, isCardWrite, isTermWrite } from './operation-kinds';
 
 type Subject = Pick<QueuedOperation, 'itemId' | 'title' | 'expiryDate'>;
 
-interface Batch {
+interface EnqueueContext {
   view: OptimisticView;
-  /** The entries of this batch that precede the operation. */
+  /** The entries of the same `enqueue` call that precede the operation. */
   earlierEntries: readonly QueuedOperation[];
   resolveId(id: string): string;
 }
@@ -17,50 +17,53 @@ function requireRow<Row>(row: Row | undefined, operation: Operation): Row {
   return row;
 }
 
-function findInBatch(id: string, { earlierEntries }: Batch): Subject | undefined {
+function findInEarlierEntries(id: string, { earlierEntries }: EnqueueContext): Subject | undefined {
   return earlierEntries.find(({ operation }) => operation.id === id);
 }
 
-function describeTermWrite(operation: TermWrite, batch: Batch): Subject {
-  const { view, resolveId } = batch;
+function describeTermWrite(operation: TermWrite, context: EnqueueContext): Subject {
+  const { view, resolveId } = context;
   const term =
     operation.type === 'createTerm'
       ? operation
-      : (view.terms.get(resolveId(operation.id)) ?? findInBatch(operation.id, batch));
+      : (view.terms.get(resolveId(operation.id)) ?? findInEarlierEntries(operation.id, context));
   const itemId = resolveId(requireRow(term?.itemId ?? undefined, operation));
-  const card = view.cards.get(itemId) ?? findInBatch(itemId, batch);
+  const card = view.cards.get(itemId) ?? findInEarlierEntries(itemId, context);
   if (operation.type === 'createTerm') requireRow(card, operation);
 
   const newDate = operation.type === 'editTerm' ? operation.expiryDate : undefined;
   return { itemId, title: card?.title ?? '', expiryDate: newDate ?? term?.expiryDate ?? null };
 }
 
-function describeCardWrite(operation: CardWrite, batch: Batch): Subject {
-  const itemId = batch.resolveId(operation.id);
+function describeCardWrite(operation: CardWrite, context: EnqueueContext): Subject {
+  const itemId = context.resolveId(operation.id);
   const card =
     operation.type === 'createCard'
       ? operation.fields
-      : requireRow(batch.view.cards.get(itemId) ?? findInBatch(operation.id, batch), operation);
-  if (operation.type === 'deleteCard' && batch.view.hasItemTerms(itemId)) {
+      : requireRow(
+          context.view.cards.get(itemId) ?? findInEarlierEntries(operation.id, context),
+          operation,
+        );
+  if (operation.type === 'deleteCard' && context.view.hasItemTerms(itemId)) {
     throw new EnqueueError('card_in_use', operation.clientOpId);
   }
   return { itemId, title: card.title, expiryDate: null };
 }
 
-function describeTagWrite(operation: TagWrite, batch: Batch): Subject {
+function describeTagWrite(operation: TagWrite, context: EnqueueContext): Subject {
   const name =
     operation.type === 'createTag'
       ? operation.fields.name
-      : (batch.view.tags.get(batch.resolveId(operation.id))?.name ??
-        findInBatch(operation.id, batch)?.title);
+      : (context.view.tags.get(context.resolveId(operation.id))?.name ??
+        findInEarlierEntries(operation.id, context)?.title);
   return { itemId: null, title: requireRow(name, operation), expiryDate: null };
 }
 
 /** Returns what a notice needs to name the operation. Throws when its row does not exist. */
-export function describeOperation(operation: Operation, batch: Batch): Subject {
-  if (isTermWrite(operation)) return describeTermWrite(operation, batch);
-  if (isCardWrite(operation)) return describeCardWrite(operation, batch);
-  return describeTagWrite(operation, batch);
+export function describeOperation(operation: Operation, context: EnqueueContext): Subject {
+  if (isTermWrite(operation)) return describeTermWrite(operation, context);
+  if (isCardWrite(operation)) return describeCardWrite(operation, context);
+  return describeTagWrite(operation, context);
 }
 
 /**
