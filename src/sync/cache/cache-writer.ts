@@ -94,6 +94,7 @@ export class CacheWriter {
     // A journal that outlived the new cursor could bring back a row that was deleted before it.
     void queue.update((state) => dropJournalEntries(state, journal));
     await queue.persist();
-    await writeManifest(storage, snapshot);
+    // A queue write on a full disk may have evicted the shards in the meantime.
+    if (this.storedReplica === cache.replica) await writeManifest(storage, snapshot);
   }
 }
