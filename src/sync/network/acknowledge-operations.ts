@@ -1,14 +1,18 @@
 import type { Replica } from '../cache/replica';
-import { getTableName } from '../queue/operation-kinds';
+import { getOpId, getTableName } from '../queue/operation-kinds';
 import type { OperationQueue } from '../queue/operation-queue';
 import { removeOperations, resolveIds, type JournalEntry } from '../queue/queue-state';
 import type { WriteResult } from './send-operation';
 
-type AppliedOperation = Pick<WriteResult, 'operation' | 'id'>;
+type AppliedOperation = Pick<WriteResult, 'entry' | 'id'>;
 
 function getJournalEntries(replica: Replica, result: AppliedOperation): JournalEntry[] {
-  const table = getTableName(result.operation);
-  const ids = new Set([result.operation.id, result.id]);
+  const { operation, storeId } = result.entry;
+  const table = getTableName(operation);
+  // The replica lacks another store's rows, and the stored cache may still be that store's.
+  if (table !== 'cards' && storeId !== replica.header.storeId) return [];
+
+  const ids = new Set([operation.id, result.id]);
   return [...ids].map((id) => ({ table, id, row: replica.tables[table].get(id) ?? null }));
 }
 
@@ -23,10 +27,10 @@ export async function acknowledgeOperations(
 ): Promise<void> {
   if (results.length === 0) return;
   const entries = replica ? results.flatMap((result) => getJournalEntries(replica, result)) : [];
-  const clientOpIds = results.map(({ operation }) => operation.clientOpId);
-  const merges = results.filter(({ operation, id }) => id !== operation.id);
+  const clientOpIds = results.map(({ entry }) => getOpId(entry));
+  const merges = results.filter(({ entry, id }) => id !== entry.operation.id);
 
-  for (const { operation, id } of merges) queue.replacements.add(operation.id, id);
+  for (const { entry, id } of merges) queue.replacements.add(entry.operation.id, id);
   for (const clientOpId of clientOpIds) queue.markSent(clientOpId);
   await queue.update((state) => {
     const journal = [...state.journal, ...entries];

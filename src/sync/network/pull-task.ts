@@ -6,9 +6,10 @@ import type { LoadedCache } from '../cache/cache-storage';
 import { TABLE_NAMES } from '../cache/changed-ids';
 import { Replica } from '../cache/replica';
 import type { OperationQueue } from '../queue/operation-queue';
-import { getPendingEntries } from '../queue/queue-batch';
+import { getOpId } from '../queue/operation-kinds';
+import { getLeadingEntries } from '../queue/queue-batch';
 import { resolveIds } from '../queue/queue-state';
-import type { LoadProgress, Operation } from '../types';
+import type { LoadProgress, QueuedOperation } from '../types';
 import { acknowledgeOperations } from './acknowledge-operations';
 import type { LoopTask } from './task-loop';
 
@@ -88,13 +89,12 @@ export class PullTask implements LoopTask {
     const { load } = this;
     const header = (load ? load.replica : this.replica)?.header;
     const storeId = header?.storeId ?? load?.storeId;
-    const pending = getPendingEntries(this.options.queue.state).map(({ operation }) => operation);
-    const pendingOpIds = pending.map(({ clientOpId }) => clientOpId);
+    const pending = getLeadingEntries(this.options.queue.state);
 
     // A request that arrives during the fetch sets the flag again and causes one more sync.
     this.isSyncRequested = false;
     try {
-      const page = await this.fetchPage(storeId, header?.cursor, pendingOpIds);
+      const page = await this.fetchPage(storeId, header?.cursor, pending.map(getOpId));
       // `selectStore` may have made the page obsolete.
       if (load === this.load) await this.applyPage(page, pending);
     } catch (error) {
@@ -127,7 +127,7 @@ export class PullTask implements LoopTask {
     }
   }
 
-  private async applyPage(page: SyncPage, pending: Operation[]): Promise<void> {
+  private async applyPage(page: SyncPage, pending: QueuedOperation[]): Promise<void> {
     const { queue, clock } = this.options;
     this.clockOffsetMs = Date.parse(page.serverTime) - clock.getTime();
     if (JSON.stringify(page.currentUser) !== JSON.stringify(this.user))
@@ -141,9 +141,9 @@ export class PullTask implements LoopTask {
     else this.finishSync(page);
 
     // The rows and the acknowledgement reach the screen together, so nothing is counted twice.
-    const results = pending.flatMap((operation) => {
-      const id = page.pendingOpResultIds[operation.clientOpId];
-      return id === undefined ? [] : { operation, id };
+    const results = pending.flatMap((entry) => {
+      const id = page.pendingOpResultIds[getOpId(entry)];
+      return id === undefined ? [] : { entry, id };
     });
     const writes = [acknowledgeOperations(queue, this.replica, results)];
     const merges = page.deleted.terms.filter(({ mergedIntoId }) => mergedIntoId !== null);

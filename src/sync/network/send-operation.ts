@@ -8,14 +8,14 @@ import {
   type WritableTableName,
 } from '../queue/operation-kinds';
 import type { TermEntry } from '../queue/queue-batch';
-import type { Operation, QueuedOperation, RowTypes } from '../types';
+import type { QueuedOperation, RowTypes } from '../types';
 
 type WrittenRow = RowTypes[WritableTableName];
 
 type PendingWrite = Promise<{ data?: { id: string } }>;
 
 export interface WriteResult {
-  operation: Operation;
+  entry: QueuedOperation;
   /** Differs from the operation's id when the server merged its row into another. */
   id: string;
   /** Null when the row is deleted. */
@@ -59,16 +59,16 @@ function startRequest(api: ApiClient, entry: QueuedOperation): PendingWrite {
   }
 }
 
-function toWriteResult(operation: Operation, body: { id: string } | undefined): WriteResult {
+function toWriteResult(entry: QueuedOperation, body: { id: string } | undefined): WriteResult {
   if (typeof body?.id !== 'string') throw new NetworkError('The write response has no "id".');
 
-  const isDeletion = ['deleteTerm', 'deleteCard', 'deleteTag'].includes(operation.type);
+  const isDeletion = ['deleteTerm', 'deleteCard', 'deleteTag'].includes(entry.operation.type);
   const { deleted, ...row } = body as WrittenRow & { deleted?: boolean };
-  return { operation, id: body.id, row: isDeletion || deleted ? null : row };
+  return { entry, id: body.id, row: isDeletion || deleted ? null : row };
 }
 
 export async function sendOperation(api: ApiClient, entry: QueuedOperation): Promise<WriteResult> {
-  return toWriteResult(entry.operation, await getResponseData(startRequest(api, entry)));
+  return toWriteResult(entry, await getResponseData(startRequest(api, entry)));
 }
 
 /** Returns the results of the entries before the first one that the server refused. */
@@ -79,5 +79,5 @@ export async function sendBatch(api: ApiClient, entries: TermEntry[]): Promise<W
 
   return entries
     .slice(0, body.terms.length)
-    .map(({ operation }, index) => toWriteResult(operation, body.terms[index]));
+    .map((entry, index) => toWriteResult(entry, body.terms[index]));
 }

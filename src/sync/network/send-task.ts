@@ -27,7 +27,8 @@ export function createSendTask(api: ApiClient, queue: OperationQueue, pull: Pull
 
   function applyResults(results: WriteResult[]): Promise<void> {
     const { replica } = pull;
-    for (const { operation, id, row } of results) {
+    for (const { entry, id, row } of results) {
+      const { operation } = entry;
       const table = getTableName(operation);
       if (id !== operation.id) replica?.deleteRow(table, operation.id);
       if (row) replica?.setRow(table, row);

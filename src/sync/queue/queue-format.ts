@@ -66,7 +66,7 @@ const recordSchema = z.object({
   operations: z.array(z.unknown()),
   notices: z.array(z.unknown()),
   journal: z.array(z.unknown()),
-  batchOpIds: z.array(z.string()),
+  batchOpIds: z.array(z.string()).catch([]),
 });
 
 export interface ParsedQueue {

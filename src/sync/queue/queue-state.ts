@@ -17,7 +17,7 @@ export interface QueueState {
    * the queue, so that one atomic write both removes an operation and records its effect.
    */
   journal: readonly JournalEntry[];
-  /** The operations of the batch that awaits its answer. It is stored before the batch is sent. */
+  /** The latest batch, stored before it is sent. Those of its operations still queued are unanswered. */
   batchOpIds: readonly string[];
   /** Not persisted, so a restart releases the held operations. */
   heldOpIds: readonly string[];

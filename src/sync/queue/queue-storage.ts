@@ -4,9 +4,9 @@ import { canSeeStore } from '../store-access';
 import type { Notice } from '../types';
 import { getOpId } from './operation-kinds';
 import type { OperationQueue } from './operation-queue';
-import { getPendingEntries } from './queue-batch';
+import { getBatch } from './queue-batch';
 import { parseQueue } from './queue-format';
-import { EMPTY_QUEUE_STATE, type QueueState } from './queue-state';
+import { EMPTY_QUEUE_STATE, getHead, type QueueState } from './queue-state';
 
 const KEY_PREFIX = 'queue/';
 
@@ -32,9 +32,10 @@ export async function loadQueueState(
 }
 
 function convertToNotices(state: QueueState): Notice[] {
-  const pendingEntries = getPendingEntries(state);
+  // Operations are sent in order, so only these can have reached the server.
+  const sentEntries = [getHead(state), ...getBatch(state)];
   const notices = state.operations.map((entry): Notice => {
-    const reason = pendingEntries.includes(entry) ? 'outcome_unknown' : 'session_expired';
+    const reason = sentEntries.includes(entry) ? 'outcome_unknown' : 'session_expired';
     return { ...entry, reason };
   });
   return [...state.notices, ...notices];

@@ -133,6 +133,28 @@ it('keeps a batch queued when its request is lost', async () => {
   expect(phone.status.queuedOperations).toHaveLength(2);
 });
 
+it('shows nothing twice when a batch arrives after its repeat was refused', async () => {
+  const { server, phone, card, buildCreateTerm } = await queueCreates([1]);
+  const expiryDate = '2027-03-01';
+  await phone.engine.enqueue([buildCreateTerm({ expiryDate }), buildCreateTerm({ quantity: 2 })]);
+  const fullTerm = server.seedTerm({ itemId: card.id, expiryDate, quantity: LIMITS.quantity.max });
+  let deliverBatch: (() => Promise<Response>) | undefined;
+  phone.interceptor = (request, forward) => {
+    if (deliverBatch) return failRequests('POST /terms')(request, forward);
+    if (request.route === BATCH_ROUTE) deliverBatch = forward;
+    return failRequests(BATCH_ROUTE)(request, forward);
+  };
+  await syncPhone(phone);
+  await syncPhone(phone);
+  const shownQuantities = recordShownQuantities(phone);
+
+  server.seedTerm({ ...fullTerm, quantity: 100 });
+  await deliverBatch?.();
+  await syncPhone(phone);
+
+  expect(shownQuantities).toEqual(new Set([3, LIMITS.quantity.max, 105]));
+});
+
 describe('a batch whose response is lost', () => {
   it('is acknowledged by the next pull, and never shown twice', async () => {
     const { phone } = await queueCreates([1, 2, 4, 8]);

@@ -166,3 +166,38 @@ it('rejects operations that would make the queue too large to read back', async 
 
   await expect(result).rejects.toMatchObject({ code: 'storage_full' });
 });
+
+it("keeps a store's cached term whose change is acknowledged while another store opens", async () => {
+  const { server, card, store, signInPhone, buildCreateCard } = await createSyncFixture();
+  const { id } = server.seedTerm({ itemId: card.id, expiryDate: '2027-02-01', quantity: 4 });
+  const otherStore = server.seedStore();
+  const phone = await signInPhone(server.seedUser({ role: 'admin', storeId: null }));
+  await saveCache(phone);
+  const change = buildOperation('editTerm', { id, baseQuantity: 4, quantity: 5 });
+  await phone.engine.enqueue(change, { hold: true });
+  await phone.client.switchStore(otherStore.id);
+  // A newer operation releases the held one.
+  await phone.engine.enqueue(buildCreateCard());
+  await phone.engine.syncNow();
+
+  await restartOffline(phone);
+
+  expect(phone.engine.data.store.id).toBe(store.id);
+  expect(phone.engine.data.terms.has(id)).toBe(true);
+});
+
+it('writes no manifest for a cache that a full disk evicts during its save', async () => {
+  const { phone, buildCreateTerm } = await createSyncFixture();
+  await phone.engine.enqueue(buildCreateTerm());
+  await phone.engine.syncNow();
+  // The save's only queue write, which drops the journal, follows the shards.
+  phone.storage.setWriteHook((key) => {
+    if (!key.startsWith('queue/')) return;
+    phone.storage.setWriteHook(null);
+    throw new Error('The disk is full.');
+  });
+
+  await saveCache(phone);
+
+  expect(findKey(phone, 'cache/')).toBe('');
+});

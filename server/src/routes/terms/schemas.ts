@@ -80,7 +80,11 @@ export const termBatchSchema = z.object({
 });
 
 export const termBatchResultSchema = z.object({
-  terms: z.array(termSchema).describe('The resulting term of each applied operation, in order.'),
+  terms: z
+    .array(termSchema)
+    .describe(
+      "Each applied operation's term, in order. For `delete`, it is the term's last state.",
+    ),
 });
 
 export const closedTermQuerySchema = z.object({
