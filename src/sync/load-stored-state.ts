@@ -27,11 +27,6 @@ export async function loadStoredState(
     await deleteCache(storage).catch((error: unknown) => crashReporter.recordError(error));
 
   // A cache that a colleague has saved since is newer than this user's journal.
-  if (cache?.info.userId === user.id) {
-    for (const { table, id, row } of queueState.journal) {
-      if (row) cache.replica.setRow(table, row);
-      else cache.replica.deleteRow(table, id);
-    }
-  }
+  if (cache?.info.userId === user.id) cache.replica.applyJournal(queueState.journal);
   return { cache, queueState };
 }

@@ -1,5 +1,6 @@
 import { CLOSED_TERM_RETENTION_DAYS } from '@shelfround/domain';
 import type { Chain, SyncPage, Term } from '../../api/types';
+import type { JournalEntry } from '../queue/queue-state';
 import type { RowTypes, TableName } from '../types';
 import { createChangedIds, TABLE_NAMES, type MutableChangedIds } from './changed-ids';
 import { CARD_CODEC, createObjectCodec, TERM_CODEC } from './row-codecs';
@@ -52,6 +53,13 @@ export class Replica {
 
   getItemTerms(itemId: string): ReadonlyMap<string, Term> {
     return this.termsByItemId.get(itemId) ?? new Map();
+  }
+
+  applyJournal(entries: readonly JournalEntry[]): void {
+    for (const { table, id, row } of entries) {
+      if (row) this.setRow(table, row);
+      else this.deleteRow(table, id);
+    }
   }
 
   applyPage(page: SyncPage): void {

@@ -4,29 +4,26 @@ import type { OperationQueue } from '../queue/operation-queue';
 import { removeOperations, resolveIds, type JournalEntry } from '../queue/queue-state';
 import type { WriteResult } from './send-operation';
 
-type AppliedOperation = Pick<WriteResult, 'entry' | 'id'>;
-
-function getJournalEntries(replica: Replica, result: AppliedOperation): JournalEntry[] {
-  const { operation, storeId } = result.entry;
+function getJournalEntries({ entry: { operation }, id, row }: WriteResult): JournalEntry[] {
   const table = getTableName(operation);
-  // The replica lacks another store's rows, and the stored cache may still be that store's.
-  if (table !== 'cards' && storeId !== replica.header.storeId) return [];
-
-  const ids = new Set([operation.id, result.id]);
-  return [...ids].map((id) => ({ table, id, row: replica.tables[table].get(id) ?? null }));
+  const mergedEntries = id === operation.id ? [] : [{ table, id: operation.id, row: null }];
+  return [...mergedEntries, { table, id, row }];
 }
 
 /**
- * Removes the operations of `results`, whose effect `replica` already shows. The replaced ids and the
- * resulting rows are persisted in the same write.
+ * Applies `results` to `replica` and removes their operations. The replaced ids and the resulting rows
+ * are persisted in the same write.
  */
 export async function acknowledgeOperations(
   queue: OperationQueue,
   replica: Replica | null,
-  results: AppliedOperation[],
+  results: WriteResult[],
 ): Promise<void> {
   if (results.length === 0) return;
-  const entries = replica ? results.flatMap((result) => getJournalEntries(replica, result)) : [];
+  // The replica ignores another store's rows, but the stored cache may still be that store's.
+  const entries = replica ? results.flatMap(getJournalEntries) : [];
+  replica?.applyJournal(entries);
+
   const clientOpIds = results.map(({ entry }) => getOpId(entry));
   const merges = results.filter(({ entry, id }) => id !== entry.operation.id);
 

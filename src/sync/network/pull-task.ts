@@ -6,11 +6,12 @@ import type { LoadedCache } from '../cache/cache-storage';
 import { TABLE_NAMES } from '../cache/changed-ids';
 import { Replica } from '../cache/replica';
 import type { OperationQueue } from '../queue/operation-queue';
-import { getOpId } from '../queue/operation-kinds';
+import { getOpId, getTableName } from '../queue/operation-kinds';
 import { getLeadingEntries } from '../queue/queue-batch';
 import { resolveIds } from '../queue/queue-state';
 import type { LoadProgress, QueuedOperation } from '../types';
 import { acknowledgeOperations } from './acknowledge-operations';
+import type { WriteResult } from './send-operation';
 import type { LoopTask } from './task-loop';
 
 const PRUNE_INTERVAL_MS = 3_600_000;
@@ -141,10 +142,7 @@ export class PullTask implements LoopTask {
     else this.finishSync(page);
 
     // The rows and the acknowledgement reach the screen together, so nothing is counted twice.
-    const results = pending.flatMap((entry) => {
-      const id = page.pendingOpResultIds[getOpId(entry)];
-      return id === undefined ? [] : { entry, id };
-    });
+    const results = pending.flatMap((entry) => this.findResult(page, entry) ?? []);
     const writes = [acknowledgeOperations(queue, this.replica, results)];
     const merges = page.deleted.terms.filter(({ mergedIntoId }) => mergedIntoId !== null);
     for (const { id, mergedIntoId } of merges) queue.replacements.add(id, mergedIntoId as string);
@@ -152,6 +150,14 @@ export class PullTask implements LoopTask {
       writes.push(queue.update((state) => resolveIds(state, queue.replacements)));
     }
     await Promise.all(writes);
+  }
+
+  /** Another store's row is not on the page, so its operation stays queued and is sent again. */
+  private findResult(page: SyncPage, entry: QueuedOperation): WriteResult | undefined {
+    const id = page.pendingOpResultIds[getOpId(entry)];
+    const table = getTableName(entry.operation);
+    if (id === undefined || (table !== 'cards' && entry.storeId !== page.storeId)) return undefined;
+    return { entry, id, row: this.replica?.tables[table].get(id) ?? null };
   }
 
   private advanceLoad(load: Load, page: SyncPage): void {

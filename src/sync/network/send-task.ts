@@ -1,13 +1,13 @@
 import { isRefusal, type ApiError } from '../../api/errors';
 import type { ApiClient } from '../../api/types';
-import { getOpId, getTableName } from '../queue/operation-kinds';
+import { getOpId } from '../queue/operation-kinds';
 import type { OperationQueue } from '../queue/operation-queue';
 import { getBatch, selectNextBatch, type TermEntry } from '../queue/queue-batch';
 import { getHead, refuseOperation } from '../queue/queue-state';
 import type { QueuedOperation } from '../types';
 import { acknowledgeOperations } from './acknowledge-operations';
 import type { PullTask } from './pull-task';
-import { sendBatch, sendOperation, type WriteResult } from './send-operation';
+import { sendBatch, sendOperation } from './send-operation';
 import type { LoopTask } from './task-loop';
 
 /** A 401 concerns the session, so the operation waits for the user to sign in again. */
@@ -25,18 +25,6 @@ export function createSendTask(api: ApiClient, queue: OperationQueue, pull: Pull
     return head && !queue.state.heldOpIds.includes(getOpId(head)) ? head : undefined;
   }
 
-  function applyResults(results: WriteResult[]): Promise<void> {
-    const { replica } = pull;
-    for (const { entry, id, row } of results) {
-      const { operation } = entry;
-      const table = getTableName(operation);
-      if (id !== operation.id) replica?.deleteRow(table, operation.id);
-      if (row) replica?.setRow(table, row);
-      else replica?.deleteRow(table, id);
-    }
-    return acknowledgeOperations(queue, replica, results);
-  }
-
   /** If the storage is full, no batch starts, and the operations go one at a time. */
   async function startNextBatch(): Promise<void> {
     const batchOpIds = selectNextBatch(queue.state).map(getOpId);
@@ -47,7 +35,8 @@ export function createSendTask(api: ApiClient, queue: OperationQueue, pull: Pull
   /** Returns false if the server refused `head`. */
   async function processHead(head: QueuedOperation): Promise<boolean> {
     try {
-      await applyResults([await sendOperation(api, head)]);
+      const result = await sendOperation(api, head);
+      await acknowledgeOperations(queue, pull.replica, [result]);
       return true;
     } catch (error) {
       if (!isOperationRefusal(error)) throw error;
@@ -66,7 +55,7 @@ export function createSendTask(api: ApiClient, queue: OperationQueue, pull: Pull
       if (!isOperationRefusal(error)) throw error;
       return [];
     });
-    await applyResults(results);
+    await acknowledgeOperations(queue, pull.replica, results);
     if (results.length === batch.length) return true;
     await queue.update((state) => ({ ...state, batchOpIds: [] }));
     return false;

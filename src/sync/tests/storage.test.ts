@@ -167,7 +167,7 @@ it('rejects operations that would make the queue too large to read back', async 
   await expect(result).rejects.toMatchObject({ code: 'storage_full' });
 });
 
-it("keeps a store's cached term whose change is acknowledged while another store opens", async () => {
+it('shows a change after a kill that was acknowledged while another store opened', async () => {
   const { server, card, store, signInPhone, buildCreateCard } = await createSyncFixture();
   const { id } = server.seedTerm({ itemId: card.id, expiryDate: '2027-02-01', quantity: 4 });
   const otherStore = server.seedStore();
@@ -183,7 +183,7 @@ it("keeps a store's cached term whose change is acknowledged while another store
   await restartOffline(phone);
 
   expect(phone.engine.data.store.id).toBe(store.id);
-  expect(phone.engine.data.terms.has(id)).toBe(true);
+  expect(getOpenQuantities(phone)).toEqual([5]);
 });
 
 it('writes no manifest for a cache that a full disk evicts during its save', async () => {
