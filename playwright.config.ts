@@ -9,6 +9,8 @@ const { PREVIEW_URL } = process.env;
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  // Each worker runs a server and several pages. The default ignores a container's CPU limit.
+  workers: process.env.CI ? 1 : undefined,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,

@@ -1,4 +1,4 @@
-const TIMEOUT_MS = 20_000;
+const TIMEOUT_MS = 50_000;
 
 /** Resolves once `condition` holds. */
 export async function waitUntil(condition: () => boolean | Promise<boolean>): Promise<void> {

@@ -1,5 +1,14 @@
-import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import { setTimeout as delay } from 'node:timers/promises';
+import {
+  test as base,
+  expect,
+  type BrowserContextOptions,
+  type Page,
+  type TestInfo,
+} from '@playwright/test';
+import { getStoreToday } from '@shelfround/domain';
 import { startRealServer, type RealServer } from '../../integration/support/real-server';
+import { DEMO_TIMEZONE } from '../../server/dev/demo-logins';
 
 export { DEMO_LOGINS, DEMO_STORE_NAMES } from '../../server/dev/demo-logins';
 export { expect };
@@ -24,9 +33,21 @@ export async function signIn(page: Page, { email, password }: Login): Promise<vo
   await page.getByRole('tablist').waitFor();
 }
 
+/** The demo data depends on the stores' date, so a test must not run across their midnight. */
+async function waitForStableDate(testInfo: TestInfo): Promise<void> {
+  const { timeout } = testInfo;
+  const getDate = (offsetMs: number): string =>
+    getStoreToday(new Date(Date.now() + offsetMs), DEMO_TIMEZONE);
+  if (getDate(0) === getDate(timeout)) return;
+
+  testInfo.setTimeout(2 * timeout);
+  await delay(timeout);
+}
+
 export const test = base.extend<Fixtures>({
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
-  async server({}, use) {
+  async server({}, use, testInfo) {
+    await waitForStableDate(testInfo);
     const server = await startRealServer({ seed: true });
     await use(server);
     await server.stop();

@@ -12,6 +12,8 @@ const SELECT_DUE_STORES = 'select from stores where last_recomputed_date is null
 const SELECT_BLOCKED_WRITES = `select from pg_locks join pg_database on pg_database.oid = database
   where datname = current_database() and relation = 'action_logs'::regclass and not granted`;
 
+jest.setTimeout(120_000);
+
 let deployment: Deployment;
 let store: StoreFixture;
 

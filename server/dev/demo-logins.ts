@@ -33,3 +33,5 @@ export const DEMO_LOGINS = {
   marketManager: createLogin('Market manager', 'manager', 'market'),
   marketWorker: createLogin('Market worker', 'worker', 'market'),
 };
+
+export const DEMO_TIMEZONE = 'Europe/London';

@@ -23,6 +23,7 @@ import {
   DEMO_LOGINS,
   DEMO_PASSWORD,
   DEMO_STORE_NAMES,
+  DEMO_TIMEZONE,
   type DemoLogin,
 } from '../demo-logins';
 import { FAKE_PRODUCTS } from '../fake-product-lookup';
@@ -35,7 +36,6 @@ import { createRandom } from './random';
 import { HARBOUR_ROUND, MARKET_ROUND, planActiveTerms, planClosedTerms } from './term-plans';
 
 const STAMP = { chainId: '00000000-0000-4000-8000-000000000001', version: 1 };
-const TIMEZONE = 'Europe/London';
 const HISTORY_MS = 120 * 86_400_000;
 
 const DEMO_STORES = [
@@ -97,9 +97,9 @@ async function insertStore(
     ...STAMP,
     id: randomUUID(),
     name: DEMO_STORE_NAMES[key],
-    timezone: TIMEZONE,
+    timezone: DEMO_TIMEZONE,
     removalLeadDays: 0,
-    lastRecomputedDate: getStoreToday(now, TIMEZONE),
+    lastRecomputedDate: getStoreToday(now, DEMO_TIMEZONE),
     createdAt: new Date(now.getTime() - HISTORY_MS + storeIndex),
   };
   await tx.insert(stores).values(store);

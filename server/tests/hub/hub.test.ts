@@ -4,7 +4,12 @@ import { runTransaction } from '../../src/db/database';
 import { users } from '../../src/db/schema';
 import { LISTENER_APPLICATION_NAME } from '../../src/realtime/change-listener';
 import { ACCESS_TOKEN_LIFETIME_MS, revokeSessions } from '../../src/services/auth/sessions';
-import { incrementVersion, writeVersioned } from '../../src/services/versions';
+import {
+  incrementVersion,
+  listVersions,
+  notifyChange,
+  writeVersioned,
+} from '../../src/services/versions';
 import { createChainFixture, useTestApp, type ChainFixture } from '../support';
 import { connectHubClient, type HubClient } from '../support/hub-client';
 
@@ -22,7 +27,15 @@ beforeEach(async () => {
 });
 
 async function connectWorker(): Promise<HubClient> {
-  return connectHubClient(serverUrl, chain.worker.getAccessToken(), chain.storeId);
+  const client = await connectHubClient(serverUrl, chain.worker.getAccessToken(), chain.storeId);
+  // Notifications arrive in commit order, so this one follows those of the fixture.
+  const [{ version }] = await listVersions(testApp.db, [chain.storeId]);
+  await runTransaction(testApp.db, (tx) =>
+    notifyChange(tx, { type: 'store', id: chain.storeId, version }),
+  );
+  await expect.poll(() => client.events, POLL_OPTIONS).toContain('termChanged');
+  client.events.length = 0;
+  return client;
 }
 
 async function updateWorker(values: Partial<typeof users.$inferInsert>): Promise<void> {
