@@ -53,6 +53,8 @@ test('import', async ({ openPhone }) => {
 test('import preview, in Russian', async ({ openPhone }) => {
   const page = await openPhone(DEMO_LOGINS.admin, { locale: 'ru-RU' });
   await openMoreEntry(page, 'Импорт каталога');
+  await page.getByText('Какие столбцы читаем').waitFor();
+  await captureState(page, 'import-russian');
   await pickCatalog(page, CATALOG_LINES, 'Выгрузка номенклатуры из кассовой системы за январь.csv');
   await page.getByText('пока ничего не сохранено').waitFor();
   await captureState(page, 'import-preview-russian');
