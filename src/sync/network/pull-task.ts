@@ -6,7 +6,7 @@ import type { LoadedCache } from '../cache/cache-storage';
 import { TABLE_NAMES } from '../cache/changed-ids';
 import { Replica } from '../cache/replica';
 import type { OperationQueue } from '../queue/operation-queue';
-import { getOpId, getTableName } from '../queue/operation-kinds';
+import { affectsStore, getOpId, getTableName } from '../queue/operation-kinds';
 import { getLeadingEntries } from '../queue/queue-batch';
 import { resolveIds } from '../queue/queue-state';
 import type { LoadProgress, QueuedOperation } from '../types';
@@ -155,8 +155,8 @@ export class PullTask implements LoopTask {
   /** Another store's row is not on the page, so its operation stays queued and is sent again. */
   private findResult(page: SyncPage, entry: QueuedOperation): WriteResult | undefined {
     const id = page.pendingOpResultIds[getOpId(entry)];
+    if (id === undefined || !affectsStore(entry, page.storeId)) return undefined;
     const table = getTableName(entry.operation);
-    if (id === undefined || (table !== 'cards' && entry.storeId !== page.storeId)) return undefined;
     return { entry, id, row: this.replica?.tables[table].get(id) ?? null };
   }
 

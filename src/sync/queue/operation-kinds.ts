@@ -45,6 +45,16 @@ export function isCardWrite(operation: Operation): operation is CardWrite {
   return getTableName(operation) === 'cards';
 }
 
+/** Photos upload separately, so they never block another operation. */
+export function isSentInOrder({ operation }: QueuedOperation): boolean {
+  return operation.type !== 'setCardPhoto';
+}
+
+/** Cards belong to the whole chain, and terms and tags to one store. */
+export function affectsStore(entry: QueuedOperation, storeId: string): boolean {
+  return isCardWrite(entry.operation) || entry.storeId === storeId;
+}
+
 export function getOpId(entry: QueuedOperation): string {
   return entry.operation.clientOpId;
 }

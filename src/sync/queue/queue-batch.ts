@@ -1,6 +1,6 @@
 import { LIMITS } from '@shelfround/domain';
 import type { QueuedOperation, TermWrite } from '../types';
-import { getOpId, isTermWrite } from './operation-kinds';
+import { getOpId, isSentInOrder, isTermWrite } from './operation-kinds';
 import type { QueueState } from './queue-state';
 
 export type TermEntry = QueuedOperation & { operation: TermWrite };
@@ -16,9 +16,7 @@ export function getBatch({ operations, batchOpIds }: QueueState): TermEntry[] {
 
 /** Returns the first entries in sending order, as many as one request can carry. */
 export function getLeadingEntries({ operations }: QueueState): QueuedOperation[] {
-  return operations
-    .filter(({ operation }) => operation.type !== 'setCardPhoto')
-    .slice(0, LIMITS.operationsPerBatch.max);
+  return operations.filter(isSentInOrder).slice(0, LIMITS.operationsPerBatch.max);
 }
 
 /**

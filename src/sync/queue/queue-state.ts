@@ -1,6 +1,6 @@
 import type { Notice, NoticeReason, Operation, QueuedOperation, RowTypes } from '../types';
 import type { IdReplacements } from './id-replacements';
-import { getOpId, type WritableTableName } from './operation-kinds';
+import { getOpId, isSentInOrder, type WritableTableName } from './operation-kinds';
 
 /** A row as it was after an acknowledgement. `row` is null for a deleted one. */
 export interface JournalEntry {
@@ -31,9 +31,9 @@ export const EMPTY_QUEUE_STATE: QueueState = {
   heldOpIds: [],
 };
 
-/** Returns the first operation in sending order. Photos upload separately. */
+/** Returns the first operation in sending order. */
 export function getHead(state: Pick<QueueState, 'operations'>): QueuedOperation | undefined {
-  return state.operations.find(({ operation }) => operation.type !== 'setCardPhoto');
+  return state.operations.find(isSentInOrder);
 }
 
 export function findOperation(state: QueueState, clientOpId: string): QueuedOperation | undefined {

@@ -1,4 +1,4 @@
-import { getTableName, type WritableTableName } from '../queue/operation-kinds';
+import { affectsStore, getTableName, type WritableTableName } from '../queue/operation-kinds';
 import type { QueuedOperation } from '../types';
 
 /** The operations that can affect each other: cards and tags by their id, and terms by item id. */
@@ -11,8 +11,8 @@ export function groupOperations(
 ): OperationGroups {
   const groups: OperationGroups = { terms: new Map(), cards: new Map(), tags: new Map() };
   for (const entry of entries) {
+    if (!affectsStore(entry, storeId)) continue;
     const table = getTableName(entry.operation);
-    if (table !== 'cards' && entry.storeId !== storeId) continue;
     const key = entry.itemId ?? entry.operation.id;
     const group = groups[table].get(key);
     if (group) group.push(entry);
